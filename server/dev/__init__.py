@@ -1,0 +1,1 @@
+"""Development entry: fakes, test logins and sample data. No release contains it."""

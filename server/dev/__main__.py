@@ -1,0 +1,60 @@
+"""Usage: `python -m dev [--database-name NAME] prepare | api | worker`."""
+
+import shutil
+
+import click
+import uvicorn
+
+from dev.api import create_dev_app
+from dev.database import (
+    drop_database,
+    get_dev_database_url,
+    prepare_database,
+    replace_database_name,
+)
+from dev.environment import DEFAULT_API_PORT, build_dev_settings, build_fake_providers
+from pannio.worker import create_worker
+
+
+@click.group()
+@click.option("--database-name", help="Use this database on the server of DATABASE_URL.")
+@click.pass_context
+def main(context: click.Context, database_name: str | None) -> None:
+    database_url = get_dev_database_url()
+    context.obj = (
+        replace_database_name(database_url, database_name) if database_name else database_url
+    )
+
+
+@main.command("prepare")
+@click.option("--empty", is_flag=True, help="Drop the database first and add no sample data.")
+@click.pass_obj
+def prepare_environment(database_url: str, empty: bool) -> None:
+    media_directory = build_dev_settings(database_url).media_directory
+    if empty:
+        drop_database(database_url)
+        shutil.rmtree(media_directory, ignore_errors=True)
+    media_directory.mkdir(parents=True, exist_ok=True)
+    prepare_database(database_url)
+
+
+@main.command("api")
+@click.option("--host", default="127.0.0.1")
+@click.option("--port", default=DEFAULT_API_PORT)
+@click.pass_obj
+def run_api(database_url: str, host: str, port: int) -> None:
+    app = create_dev_app(build_dev_settings(database_url, port))
+    uvicorn.run(app, host=host, port=port, access_log=False, ws_per_message_deflate=False)
+
+
+@main.command("worker")
+@click.pass_obj
+def run_worker(database_url: str) -> None:
+    settings = build_dev_settings(database_url)
+    schedule_path = settings.media_directory.parent / "beat-schedule"
+    create_worker(settings, build_fake_providers(settings)).worker_main(
+        ["--quiet", "worker", "--beat", f"--schedule={schedule_path}", "--pool=solo"]
+    )
+
+
+main()

@@ -1,0 +1,1 @@
+"""Fake providers. Their state is in the `dev` schema, which API and worker share."""

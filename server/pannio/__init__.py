@@ -1,0 +1,1 @@
+"""Pannio's API and worker."""

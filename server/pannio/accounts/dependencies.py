@@ -1,0 +1,59 @@
+"""Authentication and role checks, declared in a route's signature."""
+
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from pannio.accounts.logins import authenticate_token
+from pannio.accounts.models import Login, Role, User
+from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession
+from pannio.core.errors import ForbiddenError
+
+BearerHeader = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+def get_current_login(
+    bearer: BearerHeader, session: DatabaseSession, runtime: AppRuntime, now: CurrentTime
+) -> Login:
+    return authenticate_token(session, runtime.settings, bearer.credentials, now)
+
+
+CurrentLogin = Annotated[Login, Depends(get_current_login)]
+
+
+def require_role(user: User, expected_role: Role) -> User:
+    if user.role is not expected_role:
+        raise ForbiddenError(f"user_id={user.id} has role={user.role}, expected {expected_role}")
+    return user
+
+
+async def get_current_user(login: CurrentLogin) -> User:
+    return login.user
+
+
+async def get_current_driver(login: CurrentLogin) -> User:
+    return require_role(login.user, Role.DRIVER)
+
+
+async def get_current_workshop_user(login: CurrentLogin) -> User:
+    return require_role(login.user, Role.WORKSHOP_MEMBER)
+
+
+async def get_current_reviewer(login: CurrentLogin) -> User:
+    return require_role(login.user, Role.REVIEWER)
+
+
+async def get_detached_user(bearer: BearerHeader, runtime: AppRuntime, now: CurrentTime) -> User:
+    login = await runtime.database.run_transaction(
+        authenticate_token, runtime.settings, bearer.credentials, now
+    )
+    return login.user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+CurrentDriver = Annotated[User, Depends(get_current_driver)]
+CurrentWorkshopUser = Annotated[User, Depends(get_current_workshop_user)]
+CurrentReviewer = Annotated[User, Depends(get_current_reviewer)]
+# For routes that use `Database.run_transaction`. They must not also take a `DatabaseSession`.
+DetachedUser = Annotated[User, Depends(get_detached_user)]

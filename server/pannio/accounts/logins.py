@@ -1,0 +1,38 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy.orm import Session
+
+from pannio.accounts.models import Login, Role, User
+from pannio.core.errors import UnauthenticatedError
+from pannio.core.settings import Settings
+
+TOKEN_ALGORITHM = "HS256"
+# A breakdown app is opened rarely, and must not ask for a sign-in at the roadside.
+LOGIN_TTL = timedelta(days=365)
+REVIEWER_LOGIN_TTL = timedelta(hours=12)
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def create_login(session: Session, settings: Settings, user: User, now: datetime) -> str:
+    """Insert a login for `user` and return its bearer token."""
+    ttl = REVIEWER_LOGIN_TTL if user.role is Role.REVIEWER else LOGIN_TTL
+    login = Login(user=user, created_at=now, expires_at=now + ttl)
+    session.add(login)
+    session.flush()
+    return jwt.encode({"jti": str(login.id)}, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, settings: Settings, token: str, now: datetime) -> Login:
+    try:
+        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("bearer token is invalid") from error
+    login = session.get(Login, UUID(claims["jti"]))
+    if login is None or login.expires_at <= now:
+        raise UnauthenticatedError("bearer token is revoked or expired")
+    return login

@@ -1,0 +1,40 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from pannio.core.i18n import Language
+from pannio.core.models import Entity
+
+
+class Role(StrEnum):
+    DRIVER = "driver"
+    WORKSHOP_MEMBER = "workshop_member"
+    REVIEWER = "reviewer"
+
+
+class User(Entity):
+    __tablename__ = "users"
+
+    role: Mapped[Role] = mapped_column(index=True)
+    email: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    language: Mapped[Language]
+    password_hash: Mapped[str | None]
+    created_at: Mapped[datetime]
+    # From this time on, the user can start nothing new.
+    deletion_requested_at: Mapped[datetime | None]
+
+
+class Login(Entity):
+    """One signed-in device. A bearer token is valid only while the row it names exists."""
+
+    __tablename__ = "logins"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

@@ -1,0 +1,1 @@
+"""Applications, verdicts, suspension and the decision log."""

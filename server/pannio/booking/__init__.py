@@ -1,0 +1,1 @@
+"""Commands that span jobs, offers and payments."""

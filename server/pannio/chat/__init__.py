@@ -1,0 +1,1 @@
+"""Messages between a driver and one workshop about one job."""

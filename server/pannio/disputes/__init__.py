@@ -1,0 +1,1 @@
+"""Disputes and their resolution by a reviewer."""

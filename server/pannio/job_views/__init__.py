@@ -1,0 +1,1 @@
+"""Job detail and job lists, as each role may see them."""

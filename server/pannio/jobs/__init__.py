@@ -1,0 +1,1 @@
+"""Jobs, their recipients and the transition table."""

@@ -1,0 +1,5 @@
+from pannio.core.errors import ConflictError
+
+
+class ActionNotAllowedError(ConflictError):
+    code = "action_not_allowed"

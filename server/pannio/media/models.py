@@ -1,0 +1,31 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pannio.core.models import Entity
+
+
+class MediaKind(StrEnum):
+    PHOTO = "photo"
+    VIDEO = "video"
+    PDF = "pdf"
+
+
+class Media(Entity):
+    """An upload. Other tables attach it through an indexed foreign key to `media.id`."""
+
+    __tablename__ = "media"
+
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    kind: Mapped[MediaKind]
+    file_name: Mapped[str]
+    # SHA-256 of the uploaded bytes, which reveals a document that two workshops submit.
+    content_hash: Mapped[str] = mapped_column(index=True)
+    width: Mapped[int]
+    height: Mapped[int]
+    page_count: Mapped[int | None]
+    duration_seconds: Mapped[float | None]
+    created_at: Mapped[datetime]

@@ -1,0 +1,663 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "driver", "workshop_member", "reviewer", name="role", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("de", "en", "tr", "pl", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
+    op.create_table(
+        "logins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_logins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
+    )
+    op.create_index(op.f("ix_logins_expires_at"), "logins", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", "pdf", name="mediakind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_content_hash"), "media", ["content_hash"], unique=False)
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("workshop_id", sa.Uuid(), nullable=True),
+        sa.Column("application_id", sa.Uuid(), nullable=True),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "vehicles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("make", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("mileage_km", sa.Integer(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("mileage_km >= 0", name=op.f("ck_vehicles_mileage_km")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_vehicles_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
+    )
+    op.create_index(op.f("ix_vehicles_owner_id"), "vehicles", ["owner_id"], unique=False)
+    op.create_index(
+        "uq_vehicles_default",
+        "vehicles",
+        ["owner_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
+        "workshops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("radius_km", sa.Integer(), nullable=False),
+        sa.Column("services", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "suspended",
+                "closed",
+                name="workshopstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("available", sa.Boolean(), nullable=False),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approval_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("radius_km BETWEEN 1 AND 50", name=op.f("ck_workshops_radius_km")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_workshops_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workshops")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_workshops_owner_id")),
+    )
+    op.create_index(
+        "ix_workshops_position",
+        "workshops",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'approved' AND available"),
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("emergency", "service", name="jobtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("window_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("window_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column("vehicle_make", sa.Text(), nullable=False),
+        sa.Column("vehicle_model", sa.Text(), nullable=False),
+        sa.Column("vehicle_year", sa.Integer(), nullable=False),
+        sa.Column("vehicle_plate", sa.Text(), nullable=False),
+        sa.Column("vehicle_mileage_km", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("is_position_approximate", sa.Boolean(), nullable=False),
+        sa.Column("radius_km", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "booked",
+                "en_route",
+                "in_progress",
+                "completed_pending",
+                "completed",
+                "disputed",
+                "cancelled",
+                "expired",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("disputed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_offer_id", sa.Uuid(), nullable=True),
+        sa.Column("workshop_id", sa.Uuid(), nullable=True),
+        sa.Column("total_cents", sa.Integer(), nullable=True),
+        sa.Column("appointment_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mechanic_id", sa.Uuid(), nullable=True),
+        sa.Column("completion_note", sa.Text(), nullable=True),
+        sa.Column(
+            "cancelled_by",
+            sa.Enum(
+                "driver",
+                "workshop",
+                "reviewer",
+                "system",
+                name="actor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("redispatch_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_cancel_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("escalate_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_confirm_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_jobs_driver_id")),
+        sa.ForeignKeyConstraint(["mechanic_id"], ["users.id"], name=op.f("fk_jobs_mechanic_id")),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicles.id"], name=op.f("fk_jobs_vehicle_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_jobs_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+        sa.UniqueConstraint(
+            "driver_id", "idempotency_key", name=op.f("uq_jobs_driver_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_jobs_auto_cancel_at"),
+        "jobs",
+        ["auto_cancel_at"],
+        unique=False,
+        postgresql_where=sa.text("auto_cancel_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_auto_confirm_at"),
+        "jobs",
+        ["auto_confirm_at"],
+        unique=False,
+        postgresql_where=sa.text("auto_confirm_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_driver_id_created_at_id"),
+        "jobs",
+        ["driver_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_escalate_at"),
+        "jobs",
+        ["escalate_at"],
+        unique=False,
+        postgresql_where=sa.text("escalate_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_expires_at"),
+        "jobs",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_jobs_mechanic_id"), "jobs", ["mechanic_id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_redispatch_at"),
+        "jobs",
+        ["redispatch_at"],
+        unique=False,
+        postgresql_where=sa.text("redispatch_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_remind_at"),
+        "jobs",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_jobs_request_position",
+        "jobs",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_jobs_vehicle_id"), "jobs", ["vehicle_id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_workshop_id_appointment_at_id"),
+        "jobs",
+        ["workshop_id", "appointment_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_workshop_id_created_at_id"),
+        "jobs",
+        ["workshop_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_jobs_ongoing_emergency",
+        "jobs",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text(
+            "type = 'emergency' AND status IN ('requested', 'booked', 'en_route', 'in_progress')"
+        ),
+    )
+    op.create_table(
+        "service_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("mileage_km", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_service_records_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_records")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_service_records_job_id")),
+    )
+    op.create_index(
+        op.f("ix_service_records_vehicle_id_date_id"),
+        "service_records",
+        ["vehicle_id", "date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "workshop_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "suspended",
+                "removed",
+                name="memberstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("approval_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_workshop_members_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_workshop_members_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workshop_members")),
+    )
+    op.create_index(
+        op.f("ix_workshop_members_user_id"),
+        "workshop_members",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'removed'"),
+    )
+    op.create_index(
+        op.f("ix_workshop_members_workshop_id"), "workshop_members", ["workshop_id"], unique=False
+    )
+    op.create_table(
+        "job_attachments",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "request", "completion", name="attachmentpurpose", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_attachments_job_id")),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_job_attachments_media_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("job_id", "purpose", "sort_index", name=op.f("pk_job_attachments")),
+    )
+    op.create_index(
+        op.f("ix_job_attachments_media_id"), "job_attachments", ["media_id"], unique=False
+    )
+    op.create_table(
+        "job_recipients",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_recipients_job_id")),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_job_recipients_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("job_id", "workshop_id", name=op.f("pk_job_recipients")),
+    )
+    op.create_index(
+        op.f("ix_job_recipients_workshop_id"),
+        "job_recipients",
+        ["workshop_id"],
+        unique=False,
+        postgresql_where=sa.text("is_open"),
+    )
+    op.create_table(
+        "job_status_changes",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "booked",
+                "en_route",
+                "in_progress",
+                "completed_pending",
+                "completed",
+                "disputed",
+                "cancelled",
+                "expired",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_status_changes_job_id")),
+        sa.PrimaryKeyConstraint("job_id", "status", name=op.f("pk_job_status_changes")),
+    )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("parts_cents", sa.Integer(), nullable=False),
+        sa.Column("labour_cents", sa.Integer(), nullable=False),
+        sa.Column("eta_min", sa.Integer(), nullable=True),
+        sa.Column("slot_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "accepted",
+                "withdrawn",
+                "superseded",
+                "expired",
+                name="offerstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(eta_min IS NULL) <> (slot_start IS NULL)", name=op.f("ck_offers_eta_or_slot")
+        ),
+        sa.CheckConstraint(
+            "parts_cents >= 0 AND labour_cents >= 0 AND parts_cents + labour_cents > 0",
+            name=op.f("ck_offers_amounts"),
+        ),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_offers_job_id")),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_offers_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(
+        op.f("ix_offers_expires_at"),
+        "offers",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_offers_job_id"), "offers", ["job_id"], unique=False)
+    op.create_index(
+        "uq_offers_open",
+        "offers",
+        ["workshop_id", "job_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_driver", sa.Boolean(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "photo", "video", "offer", name="messagekind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_messages_job_id")),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_messages_media_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_messages_offer_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_messages_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "sender_id", "idempotency_key", name=op.f("uq_messages_sender_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_job_id_workshop_id_sent_at_id"),
+        "messages",
+        ["job_id", "workshop_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_messages_media_id"), "messages", ["media_id"], unique=False)
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["job_id", "workshop_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("released_cents", sa.Integer(), nullable=False),
+        sa.Column("refunded_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "authorised",
+                "failed",
+                "held",
+                "released",
+                "refunded",
+                "partially_refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timeout_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("held_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "released_cents >= 0 AND refunded_cents >= 0 AND released_cents + refunded_cents IN (0, amount_cents)",
+            name=op.f("ck_payments_settled_in_full"),
+        ),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_payments_job_id")),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_payments_offer_id")),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_payments_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_job_id"), "payments", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_timeout_at"),
+        "payments",
+        ["timeout_at"],
+        unique=False,
+        postgresql_where=sa.text("timeout_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payments_workshop_id_created_at_id"),
+        "payments",
+        ["workshop_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_payments_active",
+        "payments",
+        ["job_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'held')"),
+    )
+    op.create_table(
+        "payment_operations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "release",
+                "refund",
+                "cancel_authorisation",
+                name="operationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_payment_operations_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_operations")),
+        sa.UniqueConstraint(
+            "payment_id", "kind", name=op.f("uq_payment_operations_payment_id_kind")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payment_operations_due_at"),
+        "payment_operations",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )

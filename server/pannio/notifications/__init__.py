@@ -1,0 +1,1 @@
+"""The inbox, and delivery by push and email."""

@@ -1,0 +1,1 @@
+"""Held payments and the operations that settle them."""

@@ -1,0 +1,16 @@
+from typing import Annotated
+
+from fastapi import Depends
+
+from pannio.core.dependencies import AppRuntime
+from pannio.payments.errors import PaymentsUnavailableError
+from pannio.providers.payment import PaymentService
+
+
+async def get_payment_service(runtime: AppRuntime) -> PaymentService:
+    if runtime.providers.payment_service is None:
+        raise PaymentsUnavailableError("the setting PAYMENT_SERVICE names no implementation")
+    return runtime.providers.payment_service
+
+
+RequiredPaymentService = Annotated[PaymentService, Depends(get_payment_service)]

@@ -1,0 +1,1 @@
+"""A workshop's released, held and disputed amounts."""

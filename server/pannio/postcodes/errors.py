@@ -1,0 +1,5 @@
+from pannio.core.errors import NotFoundError
+
+
+class UnknownPostcodeError(NotFoundError):
+    code = "unknown_postcode"

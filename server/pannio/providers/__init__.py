@@ -1,0 +1,1 @@
+"""Interfaces to the outside world, and the implementations that ship."""

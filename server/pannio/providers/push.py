@@ -1,0 +1,23 @@
+from dataclasses import dataclass
+from typing import Protocol
+
+
+@dataclass(frozen=True)
+class PushMessage:
+    """One notification for one device. `data` reaches the app when the user taps it."""
+
+    idempotency_key: str
+    device_token: str
+    platform: str
+    title: str
+    body: str
+    data: dict[str, str]
+
+
+class InvalidDeviceTokenError(Exception):
+    """The push service no longer knows the device token, which is then deleted."""
+
+
+class PushSender(Protocol):
+    def send_push(self, message: PushMessage) -> None:
+        """Deliver `message`. Any exception but `InvalidDeviceTokenError` causes a retry."""

@@ -1,0 +1,1 @@
+"""Position pings of a mechanic who is on the way."""

@@ -1,0 +1,1 @@
+"""Vehicles, their documents and their service history."""

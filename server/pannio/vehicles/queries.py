@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from pannio.core.errors import NotFoundError
+from pannio.vehicles.models import Vehicle
+
+
+def list_owned_vehicles(session: Session, owner_id: UUID) -> list[Vehicle]:
+    """Return the default vehicle first, then the others from oldest to newest."""
+    statement = (
+        select(Vehicle)
+        .where(Vehicle.owner_id == owner_id)
+        .order_by(Vehicle.is_default.desc(), Vehicle.created_at)
+    )
+    return list(session.scalars(statement))
+
+
+def get_owned_vehicle(session: Session, vehicle_id: UUID, owner_id: UUID) -> Vehicle:
+    vehicle = session.get(Vehicle, vehicle_id)
+    if vehicle is None or vehicle.owner_id != owner_id:
+        raise NotFoundError(f"owner_id={owner_id} has no vehicle_id={vehicle_id}")
+    return vehicle
+
+
+def find_default_vehicle(session: Session, owner_id: UUID) -> Vehicle | None:
+    return session.scalar(select(Vehicle).where(Vehicle.owner_id == owner_id, Vehicle.is_default))

@@ -1,0 +1,1 @@
+"""The map, the public profile and the share page of approved workshops."""

@@ -1,0 +1,1 @@
+"""Workshops, their members and certificates, and the visibility predicate."""

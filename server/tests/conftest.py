@@ -1,0 +1,149 @@
+from functools import partial
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import create_engine, text
+
+from dev.accounts import AccountOptions, create_account
+from dev.database import (
+    drop_database,
+    get_dev_database_url,
+    prepare_database,
+    replace_database_name,
+)
+from dev.environment import build_dev_settings
+from dev.fakes import tables as fake_tables
+from dev.fakes.mail import FakeMailer
+from dev.fakes.payments import FakePaymentService
+from dev.fakes.push import FakePushSender
+from pannio.api import create_unconfigured_app
+from pannio.core.database import Database, parse_database_url
+from pannio.core.models import Base
+from pannio.core.runtime import Providers, Runtime
+from pannio.periodic_tasks import PERIODIC_TASKS
+from pannio.providers.storage import DiskStorage
+from tests.support.client import AccountClient
+from tests.support.clock import ManualClock
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = replace_database_name(get_dev_database_url(), f"pannio_test_{uuid4().hex[:12]}")
+    prepare_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    """Connections outside the application's pool, for the fakes and for clean-up."""
+    engine = create_engine(parse_database_url(database_url))
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def empty_database(engine):
+    # One statement, so that foreign keys are checked only after every table is empty.
+    tables = [*Base.metadata.tables, *fake_tables.metadata.tables]
+    deletes = ", ".join(f"t{index} AS (DELETE FROM {name})" for index, name in enumerate(tables))
+    with engine.begin() as connection:
+        connection.execute(text(f"WITH {deletes} SELECT 1"))
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return build_dev_settings(database_url).model_copy(
+        update={"media_directory": tmp_path / "media"}
+    )
+
+
+@pytest.fixture
+def clock():
+    return ManualClock()
+
+
+@pytest.fixture
+def mailer(engine):
+    return FakeMailer(engine)
+
+
+@pytest.fixture
+def storage(settings):
+    return DiskStorage(settings.media_directory)
+
+
+@pytest.fixture
+def payment_service(engine):
+    return FakePaymentService(engine)
+
+
+@pytest.fixture
+def push_sender(engine):
+    return FakePushSender(engine)
+
+
+@pytest.fixture
+def runtime(empty_database, settings, clock, mailer, storage, payment_service, push_sender):
+    """A test module replaces a provider by overriding the fixture of that name."""
+    providers = Providers(clock, mailer, storage, payment_service, push_sender)
+    database = Database(settings.database_url, settings.database_pool_size)
+    yield Runtime(settings, providers, database)
+    database.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def app():
+    return create_unconfigured_app()
+
+
+@pytest.fixture
+def anonymous_client(app, runtime):
+    app.state.runtime = runtime
+    with TestClient(app) as client:
+        yield client
+
+
+@pytest.fixture
+def run_periodic_tasks(runtime):
+    def run_all_tasks():
+        for task in PERIODIC_TASKS:
+            task.function(runtime)
+
+    return run_all_tasks
+
+
+@pytest.fixture
+def create_client(anonymous_client, runtime):
+    """Return a factory of signed-in clients. Its keywords are the fields of `AccountOptions`."""
+
+    def create_account_client(**options):
+        return AccountClient(anonymous_client, create_account(runtime, AccountOptions(**options)))
+
+    return create_account_client
+
+
+@pytest.fixture
+def create_driver(create_client):
+    return partial(create_client, role="driver")
+
+
+@pytest.fixture
+def create_workshop(create_client):
+    return partial(create_client, role="workshop_member")
+
+
+@pytest.fixture
+def driver_client(create_driver):
+    return create_driver()
+
+
+@pytest.fixture
+def workshop_client(create_workshop):
+    return create_workshop()
+
+
+@pytest.fixture
+def reviewer_client(create_client):
+    return create_client(role="reviewer")
