@@ -1,0 +1,1 @@
+module.exports = require('@pannio/frontend/babel.config');

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../i18n';
+import { colors, spacing } from '../theme/tokens';
+import { formatInteger, formatKilometres, formatRating } from '../utils/numberFormat';
+import { joinDetails } from '../utils/text';
+import { AppText, Avatar, Icon, Row, Touchable } from './ui';
+
+/** A workshop's avatar, name, rating and distance. `right` sits outside the pressable area. */
+export default function WorkshopIdentity({ workshop, distanceKm = null, right, style, onPress }) {
+  const { t } = useTranslation();
+  const Container = onPress ? Touchable : View;
+  const isRated = workshop.ratingCount > 0;
+  const rating = isRated
+    ? `${formatRating(workshop.ratingAvg)} (${formatInteger(workshop.ratingCount)})`
+    : t('jobs.newWorkshop');
+
+  return (
+    <Row wrap gap="sm" style={style}>
+      <Container style={styles.identity} onPress={onPress}>
+        <Avatar name={workshop.name} />
+        <View style={styles.shrink}>
+          <Row gap="xs">
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrink}>
+              {workshop.name}
+            </AppText>
+            <Icon name="shield-checkmark" size={15} color={colors.successFill} />
+          </Row>
+          <Row gap="xs">
+            <Icon name={isRated ? 'star' : 'sparkles'} size={13} color={colors.star} />
+            <AppText variant="caption" isMuted style={styles.shrink}>
+              {joinDetails(rating, distanceKm !== null && formatKilometres(distanceKm))}
+            </AppText>
+          </Row>
+        </View>
+      </Container>
+      {right}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,72 @@
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../i18n';
+import { colors, radius, sizes, spacing } from '../../theme/tokens';
+import AppText from './AppText';
+import Column from './Column';
+import SheetHandle from './SheetHandle';
+
+/**
+ * A modal sheet. Its content scrolls, and `footer` stays above the keyboard. On iOS, `onDismiss`
+ * fires once it has disappeared, which is when a system picker can be presented.
+ */
+export default function BottomSheet({
+  isVisible,
+  title,
+  message,
+  footer,
+  onClose,
+  onDismiss,
+  children,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          style={[styles.backdrop, { minHeight: Math.max(insets.top, sizes.touchTarget) }]}
+          onPress={onClose}
+        />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <SheetHandle />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Column gap="xs">
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {Boolean(message) && <AppText isMuted>{message}</AppText>}
+            </Column>
+            {children}
+          </ScrollView>
+          {footer && <Column style={styles.footer}>{footer}</Column>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

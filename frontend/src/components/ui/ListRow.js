@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../theme/tokens';
+import AppText from './AppText';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Row from './Row';
+import Touchable from './Touchable';
+
+/**
+ * A row of a `ListCard`. `left` replaces the icon tile. `right` replaces the chevron, and moves
+ * below the text when the row is too narrow for both.
+ *
+ *   <ListRow icon="water" title={title} subtitle={date} onPress={openRecord} />
+ */
+export default function ListRow({
+  icon,
+  tone,
+  left,
+  title,
+  subtitle,
+  right,
+  style,
+  ...containerProps
+}) {
+  const Container = containerProps.onPress ? Touchable : View;
+  return (
+    <Container style={[styles.row, style]} {...containerProps}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : left}
+      <Row wrap gap="xs" style={styles.content}>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" isMuted>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {right}
+      </Row>
+      {containerProps.onPress && !right && (
+        <Icon name="chevron-forward" size={18} color={colors.textMuted} />
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  content: { flex: 1, columnGap: spacing.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

@@ -1,0 +1,47 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadows, spacing } from '../../theme/tokens';
+import { useBottomInset } from './bottomInset';
+import Column from './Column';
+import OfflineBanner from './OfflineBanner';
+import Row from './Row';
+import SheetHandle from './SheetHandle';
+
+/** A full-screen `map`, with `controls` floating at its top and `children` in a sheet below. */
+export default function MapScreen({ map, controls, children }) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  return (
+    <View style={styles.screen}>
+      <View style={styles.map}>{map}</View>
+      <Column gap="sm" style={[styles.overlay, { top: insets.top + spacing.md }]}>
+        <Row gap="sm" justify="space-between" style={styles.controls}>
+          {controls}
+        </Row>
+        <OfflineBanner style={styles.banner} />
+      </Column>
+      <View style={[styles.sheet, { paddingBottom: bottomInset }]}>
+        <SheetHandle />
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  map: { flex: 1, marginBottom: -radius.sheet },
+  overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  controls: { pointerEvents: 'box-none' },
+  banner: { borderRadius: radius.field },
+  sheet: {
+    maxHeight: '72%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

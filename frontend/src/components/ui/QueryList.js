@@ -1,0 +1,53 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
+import { spacing } from '../../theme/tokens';
+import { useBottomInset } from './bottomInset';
+import Button from './Button';
+import QueryPlaceholder from './QueryPlaceholder';
+import { useRefreshControl } from './useRefreshControl';
+
+/**
+ * A virtualised list of `query.data` with every state, pull to refresh and paging.
+ * Put it in a `<Screen isScrollable={false}>`.
+ *
+ *   <QueryList query={query} renderItem={(job) => <JobCard job={job} />} empty={<EmptyState … />} />
+ */
+export default function QueryList({ query, renderItem, header, footer, empty, ...listProps }) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  }
+
+  const nextPageButton = (
+    <Button
+      variant="text"
+      label={t('common.showMore')}
+      isBusy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
+
+  return (
+    <FlatList
+      data={query.data}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={query.data ? empty : <QueryPlaceholder query={query} />}
+      ListFooterComponent={query.hasNextPage ? nextPageButton : footer}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      windowSize={7}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={0.5}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});

@@ -1,0 +1,25 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import QueryProvider from '../api/QueryProvider';
+import { ErrorState } from '../components/ui';
+import { onboardingRoutes } from '../screens/onboarding/routes';
+import { restoreLogin, useLoginStore } from '../stores/loginStore';
+import { navigationTheme } from '../theme/libraryThemes';
+import ScreenStack from './ScreenStack';
+import SignedInNavigator from './SignedInNavigator';
+
+export default function RootNavigator() {
+  const userId = useLoginStore((state) => state.user?.id ?? null);
+  const restoreError = useLoginStore((state) => state.restoreError);
+
+  if (restoreError) return <ErrorState error={restoreError} onRetry={restoreLogin} />;
+
+  return (
+    <QueryProvider key={userId} userId={userId}>
+      <StatusBar style="dark" />
+      <NavigationContainer theme={navigationTheme}>
+        {userId ? <SignedInNavigator /> : <ScreenStack routes={onboardingRoutes} />}
+      </NavigationContainer>
+    </QueryProvider>
+  );
+}

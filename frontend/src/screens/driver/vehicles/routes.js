@@ -1,0 +1,3 @@
+import VehicleFormScreen from './VehicleFormScreen';
+
+export const vehicleRoutes = { VehicleForm: VehicleFormScreen };
