@@ -19,10 +19,10 @@ from pannio.privacy.router import router as privacy_router
 from pannio.profiles.router import router as profiles_router
 from pannio.realtime.router import router as realtime_router
 from pannio.reviews.router import router as reviews_router
+from pannio.teams.router import router as teams_router
 from pannio.tracking.router import router as tracking_router
 from pannio.vehicles.router import router as vehicles_router
 from pannio.workshop_views.router import router as workshop_views_router
-from pannio.workshops.router import router as workshops_router
 
 ROUTERS = [
     core_router,
@@ -33,7 +33,7 @@ ROUTERS = [
     realtime_router,
     notifications_router,
     vehicles_router,
-    workshops_router,
+    teams_router,
     workshop_views_router,
     approvals_router,
     booking_router,

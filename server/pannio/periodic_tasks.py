@@ -8,6 +8,7 @@ from pannio.media import tasks as media_tasks
 from pannio.notifications import tasks as notifications_tasks
 from pannio.payments import tasks as payments_tasks
 from pannio.privacy import tasks as privacy_tasks
+from pannio.teams import tasks as teams_tasks
 from pannio.tracking import tasks as tracking_tasks
 from pannio.vehicles import tasks as vehicles_tasks
 
@@ -19,6 +20,7 @@ PERIODIC_TASKS = [
     *booking_tasks.PERIODIC_TASKS,
     *disputes_tasks.PERIODIC_TASKS,
     *tracking_tasks.PERIODIC_TASKS,
+    *teams_tasks.PERIODIC_TASKS,
     *vehicles_tasks.PERIODIC_TASKS,
     *privacy_tasks.PERIODIC_TASKS,
     *media_tasks.PERIODIC_TASKS,

@@ -1,0 +1,1 @@
+"""Builds the API and the worker from environment variables."""

@@ -1,0 +1,1 @@
+"""A member's own workshop: its settings, its mechanics and their invitations."""

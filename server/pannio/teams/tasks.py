@@ -1,0 +1,3 @@
+from pannio.core.runtime import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []
