@@ -1,1 +1,1 @@
-"""A member's own workshop: its settings, its mechanics and their invitations."""
+"""A member's own workshop: its settings, invitations and mechanics."""

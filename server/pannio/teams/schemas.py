@@ -1,0 +1,45 @@
+from datetime import datetime
+from uuid import UUID
+
+from pannio.core.schemas import ApiModel
+from pannio.workshops.models import MemberStatus, ServiceCategory, WorkshopStatus
+from pannio.workshops.schemas import WorkshopSummary
+
+
+class InvitingWorkshop(WorkshopSummary):
+    address: str
+    postcode: str
+    city: str
+
+
+class OwnWorkshop(InvitingWorkshop):
+    description: str
+    phone: str | None
+    lat: float
+    lng: float
+    radius_km: int
+    services: list[ServiceCategory]
+    status: WorkshopStatus
+    available: bool
+    approved_at: datetime | None
+
+
+class OwnMember(ApiModel):
+    id: UUID
+    status: MemberStatus
+    is_owner: bool
+    created_at: datetime
+
+
+class ReceivedInvitation(ApiModel):
+    id: UUID
+    workshop: InvitingWorkshop
+    expires_at: datetime
+
+
+class MembershipResponse(ApiModel):
+    workshop: OwnWorkshop | None = None
+    member: OwnMember | None = None
+    # The next two are set only while the caller is a member of no workshop.
+    invitations: list[ReceivedInvitation] = []
+    former_workshop_name: str | None = None
