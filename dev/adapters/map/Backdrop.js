@@ -57,7 +57,6 @@ export default function Backdrop({ camera }) {
         height={TILE_SIZE}
         patternUnits="userSpaceOnUse"
         patternTransform={`${transform} translate(${TILE_SIZE / 2} ${TILE_SIZE / 2})`}
-        fill="none"
       >
         {PARKS.map((park) => (
           <rect
@@ -68,9 +67,9 @@ export default function Backdrop({ camera }) {
             transform={`rotate(-14 ${park.x} ${park.y})`}
           />
         ))}
-        <path d={RIVER_PATH} stroke={PALETTE.water} strokeWidth={20} />
-        <path d={ROAD_PATHS.join('')} stroke={PALETTE.roadEdge} strokeWidth={13} />
-        <path d={ROAD_PATHS.join('')} stroke={PALETTE.road} strokeWidth={10} />
+        <path fill="none" d={RIVER_PATH} stroke={PALETTE.water} strokeWidth={20} />
+        <path fill="none" d={ROAD_PATHS.join('')} stroke={PALETTE.roadEdge} strokeWidth={13} />
+        <path fill="none" d={ROAD_PATHS.join('')} stroke={PALETTE.road} strokeWidth={10} />
       </pattern>
       <rect x="-50%" y="-50%" width="100%" height="100%" fill={`url(#${id}-streets)`} />
       <rect x="-50%" y="-50%" width="100%" height="100%" fill={`url(#${id}-features)`} />

@@ -27,7 +27,7 @@ export default function PostcodeField({ value, error, ...fieldProps }) {
       right={lookup.isLoading ? <Spinner /> : cityBadge}
       inputMode="numeric"
       autoComplete="postal-code"
-      enterKeyHint="done"
+      returnKeyType="done"
       maxLength={12}
       isMono
       {...fieldProps}
