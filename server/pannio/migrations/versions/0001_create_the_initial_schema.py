@@ -477,6 +477,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_id", "status", name=op.f("pk_job_status_changes")),
     )
     op.create_table(
+        "location_pings",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("total_distance_km", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_location_pings_job_id")),
+        sa.PrimaryKeyConstraint("job_id", name=op.f("pk_location_pings")),
+    )
+    op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),

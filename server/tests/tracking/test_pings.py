@@ -1,0 +1,174 @@
+from datetime import datetime, timedelta
+
+import pytest
+from sqlalchemy import func, select
+
+from pannio.tracking.models import LocationPing
+from tests.support.client import read_json
+from tests.support.clock import START_TIME
+from tests.support.jobs import build_position, create_booked_job, create_job_with_status
+
+
+@pytest.fixture
+def workshop_client(create_workshop):
+    return create_workshop(**build_position(km_north=6))
+
+
+@pytest.fixture
+def job_id(driver_client, workshop_client):
+    """An emergency that is `en_route`, with an offered ETA of 15 minutes."""
+    return create_job_with_status(driver_client, workshop_client, "en_route")
+
+
+@pytest.fixture
+def send_ping(clock):
+    def post_ping(client, job_id, km_north=3, age_seconds=0):
+        at = clock.get_current_time() - timedelta(seconds=age_seconds)
+        body = build_position(km_north) | {"at": at.isoformat()}
+        return client.post(f"/jobs/{job_id}/pings", json=body)
+
+    return post_ping
+
+
+def get_latest_ping(client, job_id):
+    return read_json(client.get(f"/jobs/{job_id}/pings/latest"))
+
+
+def cancel_job(workshop_client, job_id):
+    read_json(workshop_client.post(f"/jobs/{job_id}/cancel", json={"reason": "Van broke down."}))
+
+
+def count_stored_pings(engine):
+    with engine.connect() as connection:
+        return connection.scalar(select(func.count()).select_from(LocationPing))
+
+
+def test_latest_ping_is_null_before_the_first_ping(driver_client, job_id):
+    assert get_latest_ping(driver_client, job_id) is None
+
+
+def test_driver_reads_the_newest_position(driver_client, workshop_client, job_id, send_ping):
+    send_ping(workshop_client, job_id, km_north=5)
+    send_ping(workshop_client, job_id, km_north=2.1)
+
+    ping = get_latest_ping(driver_client, job_id)
+
+    assert (ping["lat"], ping["distanceKm"]) == (build_position(2.1)["lat"], 2.1)
+
+
+@pytest.mark.parametrize(("km_north", "expected_eta_min"), [(9, 15), (6, 15), (3, 8), (0, 1)])
+def test_eta_scales_with_the_remaining_distance(
+    workshop_client, job_id, send_ping, km_north, expected_eta_min
+):
+    ping = read_json(send_ping(workshop_client, job_id, km_north))
+
+    assert ping["etaMin"] == expected_eta_min
+
+
+def test_eta_scales_from_a_start_beyond_the_workshop(workshop_client, job_id, send_ping):
+    send_ping(workshop_client, job_id, km_north=12)
+
+    ping = read_json(send_ping(workshop_client, job_id, km_north=6))
+
+    assert ping["etaMin"] == 8
+
+
+def test_eta_is_one_minute_for_a_breakdown_at_the_workshop(
+    driver_client, create_workshop, send_ping
+):
+    adjacent_client = create_workshop()
+    job_id = create_job_with_status(driver_client, adjacent_client, "en_route")
+
+    assert read_json(send_ping(adjacent_client, job_id, km_north=0))["etaMin"] == 1
+
+
+def test_service_job_has_no_eta(driver_client, workshop_client, send_ping):
+    job_id = create_booked_job(driver_client, workshop_client, START_TIME + timedelta(hours=1))
+    workshop_client.post(f"/jobs/{job_id}/start-driving")
+
+    assert read_json(send_ping(workshop_client, job_id))["etaMin"] is None
+
+
+def test_future_time_is_capped_at_server_time(workshop_client, job_id, send_ping, clock):
+    ping = read_json(send_ping(workshop_client, job_id, age_seconds=-3600))
+
+    assert datetime.fromisoformat(ping["at"]) == clock.now
+
+
+def test_older_ping_does_not_replace_a_newer_one(driver_client, workshop_client, job_id, send_ping):
+    send_ping(workshop_client, job_id, km_north=2)
+
+    read_json(send_ping(workshop_client, job_id, km_north=4, age_seconds=10))
+
+    assert get_latest_ping(driver_client, job_id)["distanceKm"] == 2
+
+
+@pytest.mark.parametrize("status", ["booked", "in_progress", "completed"])
+def test_ping_is_refused_unless_en_route(driver_client, workshop_client, send_ping, status):
+    job_id = create_job_with_status(driver_client, workshop_client, status)
+
+    assert send_ping(workshop_client, job_id).json()["code"] == "action_not_allowed"
+
+
+def test_ping_of_a_colleague_is_refused(create_workshop, workshop_client, job_id, send_ping):
+    colleague_client = create_workshop(workshop_id=workshop_client.workshop_id)
+
+    assert send_ping(colleague_client, job_id).json()["code"] == "action_not_allowed"
+
+
+def test_ping_of_another_workshop_is_not_found(create_workshop, job_id, send_ping):
+    assert send_ping(create_workshop(), job_id).status_code == 404
+
+
+def test_ping_of_the_driver_is_forbidden(driver_client, job_id, send_ping):
+    assert send_ping(driver_client, job_id).status_code == 403
+
+
+def test_latest_ping_is_null_after_arrival(driver_client, workshop_client, job_id, send_ping):
+    read_json(send_ping(workshop_client, job_id))
+
+    workshop_client.post(f"/jobs/{job_id}/start-work")
+
+    assert get_latest_ping(driver_client, job_id) is None
+
+
+def test_losing_workshop_cannot_read_the_position(driver_client, workshop_client, create_workshop):
+    losing_client = create_workshop()
+    job_id = create_job_with_status(driver_client, workshop_client, "en_route")
+
+    assert losing_client.get(f"/jobs/{job_id}/pings/latest").status_code == 404
+
+
+def test_another_driver_cannot_read_the_position(create_driver, job_id):
+    assert create_driver().get(f"/jobs/{job_id}/pings/latest").status_code == 404
+
+
+@pytest.mark.parametrize(("elapsed_hours", "expected_count"), [(23.9, 1), (24, 0)])
+def test_ping_is_deleted_24_hours_after_the_job_ends(
+    workshop_client,
+    job_id,
+    send_ping,
+    clock,
+    run_periodic_tasks,
+    engine,
+    elapsed_hours,
+    expected_count,
+):
+    read_json(send_ping(workshop_client, job_id))
+    cancel_job(workshop_client, job_id)
+    clock.advance_time(hours=elapsed_hours)
+
+    run_periodic_tasks()
+
+    assert count_stored_pings(engine) == expected_count
+
+
+def test_ping_of_an_unfinished_job_is_kept(
+    workshop_client, job_id, send_ping, clock, run_periodic_tasks, engine
+):
+    send_ping(workshop_client, job_id)
+    clock.advance_time(hours=25)
+
+    run_periodic_tasks()
+
+    assert count_stored_pings(engine) == 1
