@@ -1,8 +1,10 @@
 """Usage: `python -m dev [--database-name NAME] prepare | api | worker`."""
 
+import logging
 import shutil
 
 import click
+import structlog
 import uvicorn
 
 from dev.api import create_dev_app
@@ -13,6 +15,7 @@ from dev.database import (
     replace_database_name,
 )
 from dev.environment import DEFAULT_API_PORT, build_dev_settings, build_fake_providers
+from pannio.api import UVICORN_OPTIONS
 from pannio.worker import create_worker
 
 
@@ -20,6 +23,7 @@ from pannio.worker import create_worker
 @click.option("--database-name", help="Use this database on the server of DATABASE_URL.")
 @click.pass_context
 def main(context: click.Context, database_name: str | None) -> None:
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     database_url = get_dev_database_url()
     context.obj = (
         replace_database_name(database_url, database_name) if database_name else database_url
@@ -44,7 +48,8 @@ def prepare_environment(database_url: str, empty: bool) -> None:
 @click.pass_obj
 def run_api(database_url: str, host: str, port: int) -> None:
     app = create_dev_app(build_dev_settings(database_url, port))
-    uvicorn.run(app, host=host, port=port, access_log=False, ws_per_message_deflate=False)
+    click.echo(f"Pannio API: http://localhost:{port}")
+    uvicorn.run(app, host=host, port=port, **UVICORN_OPTIONS)
 
 
 @main.command("worker")

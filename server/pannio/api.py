@@ -1,11 +1,15 @@
+from typing import Any
+
 from fastapi import FastAPI
 
 from pannio.accounts.router import router as accounts_router
 from pannio.approvals.router import router as approvals_router
 from pannio.booking.router import router as booking_router
 from pannio.chat.router import router as chat_router
+from pannio.core.body_limit import BodyLimitMiddleware
 from pannio.core.database import Database
 from pannio.core.error_handlers import ErrorResponse, add_error_handlers
+from pannio.core.logs import RequestLogMiddleware
 from pannio.core.router import router as core_router
 from pannio.core.runtime import Providers, Runtime
 from pannio.core.settings import Settings
@@ -23,6 +27,17 @@ from pannio.teams.router import router as teams_router
 from pannio.tracking.router import router as tracking_router
 from pannio.vehicles.router import router as vehicles_router
 from pannio.workshop_views.router import router as workshop_views_router
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    # The access log would hold positions and signed URLs.
+    "access_log": False,
+    "log_config": None,
+    # Longer than the payment timeout, so that a shutdown lets an acceptance finish.
+    "timeout_graceful_shutdown": 25,
+    "ws_max_size": 1024,
+    # Compression doubles the memory of an idle socket, and events are small.
+    "ws_per_message_deflate": False,
+}
 
 ROUTERS = [
     core_router,
@@ -58,6 +73,8 @@ def create_unconfigured_app() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

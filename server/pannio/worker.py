@@ -22,6 +22,7 @@ def create_worker(settings: Settings, providers: Providers) -> Celery:
     worker = Celery("pannio", broker=settings.celery_broker_url)
     worker.task(run_periodic_task, name=CELERY_TASK_NAME, ignore_result=True)
     worker.conf.broker_connection_max_retries = None
+    worker.conf.worker_hijack_root_logger = False
     worker.conf.beat_schedule = {
         name: {
             "task": CELERY_TASK_NAME,

@@ -2,11 +2,13 @@ from collections.abc import Callable
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, HttpUrl, ImportString, SecretStr
+from pydantic import Field, HttpUrl, ImportString, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from pannio.providers.payment import PaymentService
 from pannio.providers.push import PushSender
+
+MIN_DISTINCT_SECRET_CHARACTERS = 12
 
 
 class Settings(BaseSettings):
@@ -40,3 +42,10 @@ class Settings(BaseSettings):
     android_certificate_fingerprints: list[str] = []
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_weak_secret(cls, secret_key: SecretStr) -> SecretStr:
+        if len(set(secret_key.get_secret_value())) < MIN_DISTINCT_SECRET_CHARACTERS:
+            raise ValueError("expected a random value, such as from `openssl rand -base64 48`")
+        return secret_key
