@@ -1,3 +1,3 @@
-const appConfig = require('@pannio/frontend/app.config');
+const baseConfig = require('@pannio/frontend/base.config');
 
-module.exports = { ...appConfig, platforms: [...appConfig.platforms, 'web'] };
+module.exports = { ...baseConfig, platforms: [...baseConfig.platforms, 'web'] };
