@@ -44,10 +44,16 @@ async def get_current_reviewer(login: CurrentLogin) -> User:
     return require_role(login.user, Role.REVIEWER)
 
 
-async def get_detached_user(bearer: BearerHeader, runtime: AppRuntime, now: CurrentTime) -> User:
-    login = await runtime.database.run_transaction(
+async def get_detached_login(bearer: BearerHeader, runtime: AppRuntime, now: CurrentTime) -> Login:
+    return await runtime.database.run_transaction(
         authenticate_token, runtime.settings, bearer.credentials, now
     )
+
+
+DetachedLogin = Annotated[Login, Depends(get_detached_login)]
+
+
+async def get_detached_user(login: DetachedLogin) -> User:
     return login.user
 
 

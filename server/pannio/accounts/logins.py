@@ -2,9 +2,11 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
 from pannio.accounts.models import Login, Role, User
+from pannio.accounts.queries import lock_user
 from pannio.core.errors import UnauthenticatedError
 from pannio.core.settings import Settings
 
@@ -36,3 +38,16 @@ def authenticate_token(session: Session, settings: Settings, token: str, now: da
     if login is None or login.expires_at <= now:
         raise UnauthenticatedError("bearer token is revoked or expired")
     return login
+
+
+def lock_signed_in_user(session: Session, login: Login) -> User:
+    """Lock the user, unless a new password or an anonymisation has revoked `login` meanwhile."""
+    user = lock_user(session, login.user_id)
+    if session.scalar(select(Login.id).where(Login.id == login.id)) is None:
+        raise UnauthenticatedError(f"login_id={login.id} is revoked")
+    return user
+
+
+def revoke_logins(session: Session, login_filter: ColumnElement[bool]) -> None:
+    """Delete the matching logins with their push tokens, and close their sockets on commit."""
+    session.execute(delete(Login).where(login_filter))

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pannio.core.i18n import Language
-from pannio.core.models import Entity
+from pannio.core.models import Base, Entity
 
 
 class Role(StrEnum):
@@ -20,6 +20,7 @@ class User(Entity):
 
     role: Mapped[Role] = mapped_column(index=True)
     email: Mapped[str] = mapped_column(unique=True)
+    # Empty once the account is anonymised.
     name: Mapped[str]
     language: Mapped[Language]
     password_hash: Mapped[str | None]
@@ -38,3 +39,25 @@ class Login(Entity):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class EmailCode(Entity):
+    """Proves access to a mailbox, which need not have an account yet."""
+
+    __tablename__ = "email_codes"
+
+    email: Mapped[str] = mapped_column(index=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class EmailCodeAttempts(Base):
+    """Failed attempts are counted per client, so that a stranger cannot exhaust a code."""
+
+    __tablename__ = "email_code_attempts"
+
+    email_code_id: Mapped[UUID] = mapped_column(
+        ForeignKey(EmailCode.id, ondelete="CASCADE"), primary_key=True
+    )
+    client_hash: Mapped[str] = mapped_column(primary_key=True)
+    failure_count: Mapped[int]

@@ -13,6 +13,10 @@ def lock_user(session: Session, user_id: UUID) -> User:
     )
 
 
+def lock_user_by_email(session: Session, email: str) -> User | None:
+    return session.scalar(select(User).where(User.email == email).with_for_update(key_share=True))
+
+
 def list_reviewer_ids(session: Session) -> list[UUID]:
     return list(
         session.scalars(

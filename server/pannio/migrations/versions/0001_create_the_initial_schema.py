@@ -10,6 +10,16 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_email"), "email_codes", ["email"], unique=False)
+    op.create_index(op.f("ix_email_codes_expires_at"), "email_codes", ["expires_at"], unique=False)
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("hit_count", sa.Integer(), nullable=False),
@@ -46,6 +56,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
+    op.create_table(
+        "email_code_attempts",
+        sa.Column("email_code_id", sa.Uuid(), nullable=False),
+        sa.Column("client_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["email_code_id"],
+            ["email_codes.id"],
+            name=op.f("fk_email_code_attempts_email_code_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "email_code_id", "client_hash", name=op.f("pk_email_code_attempts")
+        ),
+    )
     op.create_table(
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -171,6 +196,17 @@ def upgrade() -> None:
         postgresql_using="gist",
         postgresql_where=sa.text("status = 'approved' AND available"),
     )
+    op.create_table(
+        "avatars",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_avatars_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_avatars_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_avatars")),
+    )
+    op.create_index(op.f("ix_avatars_media_id"), "avatars", ["media_id"], unique=False)
     op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
