@@ -14,3 +14,9 @@ export async function sendPing(jobId, ping) {
   const response = await apiClient.post(`/jobs/${jobId}/pings`, ping);
   return response.data;
 }
+
+/** @returns {Promise<import('../api/schema').TrackedJobs['jobIds']>} */
+export async function listTrackedJobIds() {
+  const response = await apiClient.get('/me/tracked-jobs');
+  return response.data.jobIds;
+}

@@ -1,1 +1,4 @@
-export const backgroundLocation = {};
+export const backgroundLocation = {
+  startUpdates: jest.fn(async () => {}),
+  stopUpdates: jest.fn(async () => {}),
+};

@@ -7,9 +7,16 @@ from pannio.core.dependencies import CurrentTime, DatabaseSession
 from pannio.core.events import PingEvent
 from pannio.jobs.dependencies import VisibleJob
 from pannio.tracking import service
-from pannio.tracking.schemas import PingRequest
+from pannio.tracking.schemas import PingRequest, TrackedJobs
 
 router = APIRouter(tags=["tracking"])
+
+
+@router.get("/me/tracked-jobs")
+def get_tracked_jobs(
+    mechanic: CurrentWorkshopUser, session: DatabaseSession, now: CurrentTime
+) -> TrackedJobs:
+    return TrackedJobs(job_ids=service.list_tracked_job_ids(session, mechanic.id), server_time=now)
 
 
 @router.post("/jobs/{job_id}/pings")

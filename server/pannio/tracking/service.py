@@ -2,7 +2,7 @@ import math
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -22,6 +22,15 @@ from pannio.workshops.models import Workshop
 MIN_TOTAL_DISTANCE_KM = 0.5
 
 
+def build_tracked_filter(mechanic_id: UUID) -> ColumnElement[bool]:
+    return and_(Job.mechanic_id == mechanic_id, Job.status == JobStatus.EN_ROUTE)
+
+
+def list_tracked_job_ids(session: Session, mechanic_id: UUID) -> list[UUID]:
+    statement = select(Job.id).where(build_tracked_filter(mechanic_id)).order_by(Job.created_at)
+    return list(session.scalars(statement))
+
+
 def record_ping(
     session: Session, job_id: UUID, mechanic: User, request: PingRequest, now: datetime
 ) -> PingEvent | None:
@@ -31,7 +40,7 @@ def record_ping(
         select(Job.driver_id, Job.lat, Job.lng, Workshop.lat, Workshop.lng, Offer.eta_min)
         .join(Job.workshop)
         .join(Offer, Offer.id == Job.accepted_offer_id)
-        .where(Job.id == job_id, Job.mechanic_id == mechanic.id, Job.status == JobStatus.EN_ROUTE)
+        .where(Job.id == job_id, build_tracked_filter(mechanic.id))
         .with_for_update(of=Job, read=True)
     ).one_or_none()
     if drive is None:
