@@ -1,0 +1,67 @@
+from tests.support.disputes import (
+    WORKSHOP_STATEMENT,
+    add_statement,
+    create_dispute,
+    get_dispute,
+    resolve_dispute,
+)
+
+
+def test_driver_reads_workshop_statement(driver_client, workshop_client, job_id):
+    add_statement(workshop_client, job_id)
+
+    assert get_dispute(driver_client, job_id)["workshopStatement"] == WORKSHOP_STATEMENT
+
+
+def test_only_side_without_statement_is_asked_for_one(
+    driver_client, workshop_client, reviewer_client, job_id
+):
+    clients = [driver_client, workshop_client, reviewer_client]
+
+    flags = [get_dispute(client, job_id)["canAddStatement"] for client in clients]
+
+    assert flags == [False, True, False]
+
+
+def test_statement_cannot_be_changed(workshop_client, job_id):
+    add_statement(workshop_client, job_id)
+
+    response = add_statement(workshop_client, job_id, "We changed all four pads.")
+
+    assert response.json()["code"] == "statement_already_sent"
+
+
+def test_retried_statement_succeeds(workshop_client, job_id):
+    add_statement(workshop_client, job_id)
+
+    assert add_statement(workshop_client, job_id).status_code == 200
+
+
+def test_statement_is_refused_after_decision(workshop_client, reviewer_client, dispute, job_id):
+    resolve_dispute(reviewer_client, dispute)
+
+    assert add_statement(workshop_client, job_id).json()["code"] == "dispute_already_resolved"
+
+
+def test_assigned_mechanic_answers_for_workshop(driver_client, workshop_client, create_workshop):
+    mechanic_client = create_workshop(workshop_id=workshop_client.workshop_id)
+    dispute = create_dispute(driver_client, mechanic_client)
+
+    assert add_statement(mechanic_client, dispute["jobId"]).status_code == 200
+
+
+def test_unassigned_mechanic_cannot_answer(workshop_client, create_workshop, job_id):
+    mechanic_client = create_workshop(workshop_id=workshop_client.workshop_id)
+
+    assert add_statement(mechanic_client, job_id).json()["code"] == "action_not_allowed"
+
+
+def test_reviewer_cannot_add_statement(reviewer_client, job_id):
+    assert add_statement(reviewer_client, job_id).json()["code"] == "action_not_allowed"
+
+
+def test_losing_workshop_cannot_add_statement(driver_client, workshop_client, create_workshop):
+    losing_client = create_workshop()
+    dispute = create_dispute(driver_client, workshop_client)
+
+    assert add_statement(losing_client, dispute["jobId"]).status_code == 404
