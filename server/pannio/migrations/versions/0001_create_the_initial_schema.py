@@ -449,6 +449,69 @@ def upgrade() -> None:
         op.f("ix_workshop_members_workshop_id"), "workshop_members", ["workshop_id"], unique=False
     )
     op.create_table(
+        "disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "opened_by",
+            sa.Enum(
+                "driver",
+                "workshop",
+                "reviewer",
+                "system",
+                name="actor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("driver_statement", sa.Text(), nullable=True),
+        sa.Column("workshop_statement", sa.Text(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "release",
+                "refund_full",
+                "refund_partial",
+                name="disputeoutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("refund_cents", sa.Integer(), nullable=True),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("decision_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "num_nulls(resolved_at, outcome, refund_cents) IN (0, 3)",
+            name=op.f("ck_disputes_decision"),
+        ),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_disputes_job_id")),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_disputes_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_disputes")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_disputes_job_id")),
+    )
+    op.create_index(
+        op.f("ix_disputes_opened_at_id"),
+        "disputes",
+        ["opened_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_disputes_resolved_at_id"),
+        "disputes",
+        ["resolved_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_disputes_reviewer_id"), "disputes", ["reviewer_id"], unique=False)
+    op.create_table(
         "job_attachments",
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column(

@@ -1,1 +1,7 @@
-export const disputeRoutes = {};
+import DisputeStatementScreen from './DisputeStatementScreen';
+import OpenDisputeScreen from './OpenDisputeScreen';
+
+export const disputeRoutes = {
+  OpenDispute: OpenDisputeScreen,
+  DisputeStatement: DisputeStatementScreen,
+};

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
+import { colors, spacing } from '../../theme/tokens';
+import { getAcceptedOffer } from '../../utils/acceptedOffer';
+import { formatCents } from '../../utils/numberFormat';
+import { AppText, Badge, Column, Row } from '../ui';
+
+const PAYMENT_BADGES = {
+  held: { tone: 'primary', icon: 'lock-closed' },
+  released: { tone: 'success', icon: 'checkmark' },
+  refunded: { tone: 'neutral', icon: 'arrow-undo' },
+  partially_refunded: { tone: 'warning', icon: 'arrow-undo' },
+};
+
+/** A `ListCard` row with a booked job's amount, its breakdown and the payment's status. */
+export default function JobPaymentRow({ job }) {
+  const { t } = useTranslation();
+  const { payment } = job;
+  const offer = getAcceptedOffer(job);
+
+  return (
+    <Row wrap gap="sm" justify="space-between" style={styles.row}>
+      <Column gap="xxs" style={styles.amounts}>
+        <AppText variant="amount">{formatCents(payment.amountCents)}</AppText>
+        <AppText variant="caption" isMuted>
+          {t('jobs.priceParts', {
+            parts: formatCents(offer.partsCents),
+            labour: formatCents(offer.labourCents),
+          })}
+        </AppText>
+        {Boolean(offer.note) && (
+          <AppText variant="caption" isMuted>
+            {offer.note}
+          </AppText>
+        )}
+      </Column>
+      <Badge
+        {...PAYMENT_BADGES[payment.status]}
+        label={t(`job.paymentStatuses.${payment.status}`, {
+          amount: formatCents(payment.refundedCents),
+        })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+  amounts: { flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+export function getAcceptedOffer(job) {
+  return job.offers.find((offer) => offer.id === job.acceptedOfferId);
+}
