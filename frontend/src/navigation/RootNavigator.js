@@ -5,6 +5,7 @@ import { ErrorState } from '../components/ui';
 import { onboardingRoutes } from '../screens/onboarding/routes';
 import { restoreLogin, useLoginStore } from '../stores/loginStore';
 import { navigationTheme } from '../theme/libraryThemes';
+import { navigationRef, openPendingRoute } from './navigationRef';
 import ScreenStack from './ScreenStack';
 import SignedInNavigator from './SignedInNavigator';
 
@@ -17,7 +18,7 @@ export default function RootNavigator() {
   return (
     <QueryProvider key={userId} userId={userId}>
       <StatusBar style="dark" />
-      <NavigationContainer theme={navigationTheme}>
+      <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={openPendingRoute}>
         {userId ? <SignedInNavigator /> : <ScreenStack routes={onboardingRoutes} />}
       </NavigationContainer>
     </QueryProvider>

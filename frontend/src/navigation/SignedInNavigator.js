@@ -1,5 +1,8 @@
+import { usePushRegistration } from '../hooks/pushHooks';
+import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
 import { useCurrentUser } from '../stores/loginStore';
 import DriverNavigator from './DriverNavigator';
+import { usePushTaps } from './notificationRouting';
 import ReviewerNavigator from './ReviewerNavigator';
 import WorkshopNavigator from './WorkshopNavigator';
 
@@ -11,5 +14,8 @@ const NAVIGATORS = {
 
 export default function SignedInNavigator() {
   const RoleNavigator = NAVIGATORS[useCurrentUser().role];
+  useRealtimeUpdates();
+  usePushRegistration();
+  usePushTaps();
   return <RoleNavigator />;
 }

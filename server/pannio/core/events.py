@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from pannio.core.schemas import ApiModel
 
 EVENT_CHANNEL = "pannio_events"
+LOGIN_REVOCATION_CHANNEL = "pannio_login_revocations"
 # A NOTIFY payload must be under 8,000 bytes, and each recipient takes 39.
 MAX_RECIPIENTS_PER_PAYLOAD = 180
 
@@ -52,8 +53,14 @@ class NotificationEvent(ApiModel):
     job_id: UUID | None
 
 
+class HeartbeatEvent(ApiModel):
+    """Sent on an idle socket, because JavaScript cannot observe the protocol's ping frames."""
+
+    type: Literal["heartbeat"] = "heartbeat"
+
+
 Event = Annotated[
-    MessageEvent | OfferEvent | JobStatusEvent | PingEvent | NotificationEvent,
+    MessageEvent | OfferEvent | JobStatusEvent | PingEvent | NotificationEvent | HeartbeatEvent,
     Field(discriminator="type"),
 ]
 
@@ -70,3 +77,9 @@ def publish_event(session: Session, user_ids: Iterable[UUID], event: Event) -> N
         batch = recipient_ids[start : start + MAX_RECIPIENTS_PER_PAYLOAD]
         payload = EventEnvelope(user_ids=batch, event=event).model_dump_json()
         session.execute(select(func.pg_notify(EVENT_CHANNEL, payload)))
+
+
+def publish_login_revocation(session: Session, login_ids: Iterable[UUID]) -> None:
+    """Close the sockets of `login_ids`, on every API process, when `session` commits."""
+    for login_id in login_ids:
+        session.execute(select(func.pg_notify(LOGIN_REVOCATION_CHANNEL, str(login_id))))

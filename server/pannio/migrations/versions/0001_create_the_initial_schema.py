@@ -116,9 +116,42 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_email_due_at"),
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_job_id_workshop_id"),
+        "notifications",
+        ["job_id", "workshop_id"],
+        unique=False,
+        postgresql_where=sa.text("workshop_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_push_due_at"),
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -384,6 +417,21 @@ def upgrade() -> None:
             "type = 'emergency' AND status IN ('requested', 'booked', 'en_route', 'in_progress')"
         ),
     )
+    op.create_table(
+        "push_tokens",
+        sa.Column("device_token", sa.Text(), nullable=False),
+        sa.Column("login_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["login_id"], ["logins.id"], name=op.f("fk_push_tokens_login_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_login_id"), "push_tokens", ["login_id"], unique=False)
     op.create_table(
         "service_records",
         sa.Column("id", sa.Uuid(), nullable=False),

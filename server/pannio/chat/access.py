@@ -1,0 +1,76 @@
+"""Which of a job's chats the caller may read, and which of those accept messages."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy.orm import Session
+
+from pannio.chat.models import Message
+from pannio.core.errors import NotFoundError
+from pannio.jobs.access import JobAccess
+from pannio.jobs.models import Actor, Job, JobRecipient
+from pannio.workshops.models import Workshop
+
+
+@dataclass(frozen=True)
+class Chat:
+    """The chat between a job's driver and `workshop`, as `viewer` sees it."""
+
+    job: Job
+    workshop: Workshop
+    viewer: Actor
+    viewer_id: UUID
+    is_read_only: bool
+
+    def build_message_filter(self) -> ColumnElement[bool]:
+        return (Message.job_id == self.job.id) & (Message.workshop_id == self.workshop.id)
+
+
+def list_visible_chats(
+    session: Session, access: JobAccess, now: datetime, *filters: ColumnElement[bool]
+) -> list[Chat]:
+    statement = (
+        select(Workshop, JobRecipient)
+        .join(JobRecipient)
+        .where(JobRecipient.job_id == access.job.id, build_visibility_filter(access), *filters)
+    )
+    return [
+        Chat(
+            job=access.job,
+            workshop=workshop,
+            viewer=access.actor,
+            viewer_id=access.user.id,
+            is_read_only=is_chat_read_only(access, recipient, now),
+        )
+        for workshop, recipient in session.execute(statement)
+    ]
+
+
+def get_visible_chat(session: Session, access: JobAccess, workshop_id: UUID, now: datetime) -> Chat:
+    chats = list_visible_chats(session, access, now, Workshop.id == workshop_id)
+    if not chats:
+        raise NotFoundError(f"job_id={access.job.id} has no chat with workshop_id={workshop_id}")
+    return chats[0]
+
+
+def build_visibility_filter(access: JobAccess) -> ColumnElement[bool]:
+    if access.member:
+        return Workshop.id == access.member.workshop_id
+    is_booked = Workshop.id == access.job.workshop_id
+    if access.actor is Actor.REVIEWER:
+        return is_booked
+    # A driver learns of a notified workshop only when it writes or offers.
+    has_message = exists().where(
+        Message.job_id == access.job.id, Message.workshop_id == Workshop.id
+    )
+    return or_(is_booked, has_message)
+
+
+def is_chat_read_only(access: JobAccess, recipient: JobRecipient, now: datetime) -> bool:
+    job = access.job
+    has_expired = job.expires_at is not None and job.expires_at <= now
+    if access.actor is Actor.REVIEWER or job.ended_at or has_expired:
+        return True
+    return not recipient.is_open and recipient.workshop_id != job.workshop_id

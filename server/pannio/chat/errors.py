@@ -1,0 +1,5 @@
+from pannio.core.errors import ConflictError
+
+
+class ChatReadOnlyError(ConflictError):
+    code = "chat_read_only"
