@@ -1,0 +1,48 @@
+"""Keeps the deadline columns in step with the certificates in force."""
+
+from datetime import datetime, time, timedelta
+
+from sqlalchemy.orm import Session
+
+from pannio.approvals.requirements import list_member_required_kinds
+from pannio.core.local_time import LOCAL_TIME_ZONE, get_local_date, get_start_of_day
+from pannio.workshops.certificate_models import Certificate
+from pannio.workshops.certificate_queries import list_member_certificates
+from pannio.workshops.models import Workshop, WorkshopMember
+
+REMINDER_LEAD_TIMES = (timedelta(days=30), timedelta(days=7))
+REMINDER_LOCAL_TIME = time(9)
+
+
+def get_approval_subject(member: WorkshopMember) -> Workshop | WorkshopMember:
+    """Return the row whose approval depends on the certificates of `member`."""
+    return member.workshop if member.is_owner else member
+
+
+def refresh_approval_expiry(session: Session, member: WorkshopMember) -> None:
+    """Call it, under the workshop's lock, after the certificates or the services changed."""
+    required_kinds = list_member_required_kinds(member)
+    get_approval_subject(member).approval_expires_at = min(
+        (
+            get_start_of_day(certificate.expires_on + timedelta(days=1))
+            for certificate in list_member_certificates(session, member.id)
+            if certificate.expires_on and certificate.kind in required_kinds
+        ),
+        default=None,
+    )
+
+
+def compute_next_reminder_time(certificate: Certificate, now: datetime) -> datetime | None:
+    if certificate.expires_on is None:
+        return None
+    reminder_times = (
+        datetime.combine(certificate.expires_on - lead_time, REMINDER_LOCAL_TIME, LOCAL_TIME_ZONE)
+        for lead_time in REMINDER_LEAD_TIMES
+    )
+    return min((moment for moment in reminder_times if moment > now), default=None)
+
+
+def is_expiring_soon(certificate: Certificate, now: datetime) -> bool:
+    today = get_local_date(now)
+    expires_on = certificate.expires_on
+    return expires_on is not None and today <= expires_on <= today + max(REMINDER_LEAD_TIMES)

@@ -1,0 +1,114 @@
+import re
+import unicodedata
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic_core import PydanticKnownError
+
+from pannio.approvals.models import ApplicationKind
+from pannio.core.schemas import (
+    ApiModel,
+    CalendarDate,
+    Latitude,
+    Longitude,
+    MultilineText,
+    SingleLineText,
+)
+from pannio.workshops.certificate_models import CertificateKind, RejectionReason
+from pannio.workshops.models import MAX_RADIUS_KM, ServiceCategory
+
+MAX_CERTIFICATE_COUNT = 10
+PHONE_SEPARATOR_PATTERN = re.compile(r"[\s\-\u2010-\u2015/.()]")
+PHONE_PATTERN = re.compile(r"\+?[0-9]{6,16}")
+# A change to any other field of a workshop needs no review.
+REVIEWED_FIELDS = ("name", "address", "postcode", "lat", "lng", "services")
+REQUIRED_FIELDS = {
+    ApplicationKind.INITIAL: (*REVIEWED_FIELDS, "radius_km"),
+    ApplicationKind.CHANGE: REVIEWED_FIELDS,
+}
+
+
+def validate_phone(phone: str | None) -> str | None:
+    if not phone:
+        return None
+    # A number copied from a contacts app is wrapped in invisible direction marks.
+    visible_phone = "".join(char for char in phone if unicodedata.category(char) != "Cf")
+    if not PHONE_PATTERN.fullmatch(PHONE_SEPARATOR_PATTERN.sub("", visible_phone)):
+        raise ValueError("phone must be 6 to 16 digits with an optional leading +")
+    # The trunk prefix of "+49 (0)30" must not be dialled.
+    return " ".join(re.sub(r"(?<=.)\(0\)", " ", visible_phone).split())
+
+
+def sort_services(services: list[ServiceCategory]) -> list[ServiceCategory]:
+    return [category for category in ServiceCategory if category in services]
+
+
+Description = Annotated[MultilineText, Field(max_length=1000)]
+Phone = Annotated[
+    Annotated[SingleLineText, Field(max_length=30)] | None, AfterValidator(validate_phone)
+]
+RadiusKm = Annotated[int, Field(strict=True, ge=1, le=MAX_RADIUS_KM)]
+Services = Annotated[
+    list[ServiceCategory],
+    Field(min_length=1, max_length=len(ServiceCategory)),
+    AfterValidator(sort_services),
+]
+Reason = Annotated[MultilineText, Field(max_length=500)]
+
+
+class CertificateRequest(ApiModel):
+    kind: CertificateKind
+    media_id: UUID
+    title: Annotated[SingleLineText, Field(max_length=80)] | None = None
+    issued_on: CalendarDate
+    expires_on: CalendarDate | None = None
+
+
+class ApplicationRequest(ApiModel):
+    """`mechanic` reads only `certificates`. `change` ignores description, phone and radius."""
+
+    kind: ApplicationKind
+    name: Annotated[SingleLineText, Field(min_length=1, max_length=80)] | None = None
+    description: Description = ""
+    phone: Phone = None
+    address: Annotated[SingleLineText, Field(min_length=1, max_length=120)] | None = None
+    postcode: Annotated[SingleLineText, Field(max_length=20)] | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    radius_km: RadiusKm | None = None
+    services: Services | None = None
+    certificates: list[CertificateRequest] = Field(
+        max_length=MAX_CERTIFICATE_COUNT, description="The full set, unchanged ones included."
+    )
+
+    model_config = {"validate_default": True}
+
+    @field_validator(*REQUIRED_FIELDS[ApplicationKind.INITIAL])
+    @classmethod
+    def require_field_for_kind(cls, value: object, info: ValidationInfo) -> object:
+        if value is None and info.field_name in REQUIRED_FIELDS.get(info.data.get("kind", ""), ()):
+            raise PydanticKnownError("missing")
+        return value
+
+
+class RejectionRequest(ApiModel):
+    reason_code: RejectionReason = RejectionReason.OTHER
+    reason: Reason = Field(
+        default="", validate_default=True, description="Required if `reasonCode` is `other`."
+    )
+
+    @field_validator("reason")
+    @classmethod
+    def require_reason_without_preset(cls, reason: str, info: ValidationInfo) -> str:
+        if not reason and info.data.get("reason_code") is RejectionReason.OTHER:
+            raise PydanticKnownError("missing")
+        return reason
+
+
+class SuspensionRequest(ApiModel):
+    reason: Reason = Field(min_length=1)
+
+
+class ReinstatementRequest(ApiModel):
+    reason: Reason = ""
