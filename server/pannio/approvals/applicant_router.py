@@ -32,7 +32,10 @@ async def list_certificate_requirements(
 
 @router.get("/me/approval")
 def get_approval(
-    user: CurrentWorkshopUser, session: DatabaseSession, signer: RequestMediaSigner, now: CurrentTime
+    user: CurrentWorkshopUser,
+    session: DatabaseSession,
+    signer: RequestMediaSigner,
+    now: CurrentTime,
 ) -> ApprovalResponse:
     return build_approval_response(session, find_membership(session, user.id), signer, now)
 

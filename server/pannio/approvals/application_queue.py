@@ -1,14 +1,16 @@
 """The reviewers' queue of pending applications, oldest first."""
 
-from uuid import UUID
-
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session, selectinload
 
 from pannio.approvals.duplicates import build_duplicate_filter
 from pannio.approvals.models import Application, ApplicationKind
 from pannio.approvals.queries import IS_PENDING_APPLICATION, build_search_filter
-from pannio.approvals.reviewer_schemas import ApplicationQueue, ApplicationSummary, DecidedApplication
+from pannio.approvals.reviewer_schemas import (
+    ApplicationQueue,
+    ApplicationSummary,
+    DecidedApplication,
+)
 from pannio.core.pagination import PageParams, fetch_page
 from pannio.media.signing import MediaSigner
 

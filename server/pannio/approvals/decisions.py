@@ -17,7 +17,7 @@ from pannio.approvals.requirements import is_approvable
 from pannio.approvals.suspension import suspend_workshop_if_expired
 from pannio.jobs.dispatch import dispatch_open_requests
 from pannio.workshops.certificate_models import Certificate, Verdict
-from pannio.workshops.models import MemberStatus, ServiceCategory, Workshop, WorkshopStatus
+from pannio.workshops.models import MemberStatus, Workshop, WorkshopStatus
 
 
 def approve_application(

@@ -29,7 +29,9 @@ def build_match_statements() -> dict[DuplicateField, Select[UUID]]:
         .join(other_media, other_media.content_hash == Media.content_hash)
         .join(other_certificate, other_certificate.media_id == other_media.id)
         .join(other_application, other_application.id == other_certificate.application_id)
-        .where(Certificate.application_id == Application.id, other_media.owner_id != Media.owner_id),
+        .where(
+            Certificate.application_id == Application.id, other_media.owner_id != Media.owner_id
+        ),
         "name": other_workshop_ids.where(other_application.name_key == Application.name_key),
         "address": other_workshop_ids.where(
             other_application.address_key == Application.address_key
@@ -45,7 +47,9 @@ def list_duplicates(session: Session, application_id: UUID) -> list[DuplicateWar
     fields_by_workshop: dict[Workshop, list[DuplicateField]] = {}
     for field, statement in build_match_statements().items():
         workshop_ids = (
-            statement.where(Application.id == application_id).distinct().limit(MAX_MATCHES_PER_FIELD)
+            statement.where(Application.id == application_id)
+            .distinct()
+            .limit(MAX_MATCHES_PER_FIELD)
         )
         for workshop in session.scalars(select(Workshop).where(Workshop.id.in_(workshop_ids))):
             fields_by_workshop.setdefault(workshop, []).append(field)

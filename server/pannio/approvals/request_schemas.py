@@ -1,9 +1,7 @@
-import re
-import unicodedata
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import AfterValidator, ConfigDict, Field, ValidationInfo, field_validator
 from pydantic_core import PydanticKnownError
 
 from pannio.approvals.models import ApplicationKind
@@ -16,11 +14,10 @@ from pannio.core.schemas import (
     SingleLineText,
 )
 from pannio.workshops.certificate_models import CertificateKind, RejectionReason
-from pannio.workshops.models import MAX_RADIUS_KM, ServiceCategory
+from pannio.workshops.fields import Description, Phone, RadiusKm
+from pannio.workshops.models import ServiceCategory
 
 MAX_CERTIFICATE_COUNT = 10
-PHONE_SEPARATOR_PATTERN = re.compile(r"[\s\-\u2010-\u2015/.()]")
-PHONE_PATTERN = re.compile(r"\+?[0-9]{6,16}")
 # A change to any other field of a workshop needs no review.
 REVIEWED_FIELDS = ("name", "address", "postcode", "lat", "lng", "services")
 REQUIRED_FIELDS = {
@@ -29,26 +26,10 @@ REQUIRED_FIELDS = {
 }
 
 
-def validate_phone(phone: str | None) -> str | None:
-    if not phone:
-        return None
-    # A number copied from a contacts app is wrapped in invisible direction marks.
-    visible_phone = "".join(char for char in phone if unicodedata.category(char) != "Cf")
-    if not PHONE_PATTERN.fullmatch(PHONE_SEPARATOR_PATTERN.sub("", visible_phone)):
-        raise ValueError("phone must be 6 to 16 digits with an optional leading +")
-    # The trunk prefix of "+49 (0)30" must not be dialled.
-    return " ".join(re.sub(r"(?<=.)\(0\)", " ", visible_phone).split())
-
-
 def sort_services(services: list[ServiceCategory]) -> list[ServiceCategory]:
     return [category for category in ServiceCategory if category in services]
 
 
-Description = Annotated[MultilineText, Field(max_length=1000)]
-Phone = Annotated[
-    Annotated[SingleLineText, Field(max_length=30)] | None, AfterValidator(validate_phone)
-]
-RadiusKm = Annotated[int, Field(strict=True, ge=1, le=MAX_RADIUS_KM)]
 Services = Annotated[
     list[ServiceCategory],
     Field(min_length=1, max_length=len(ServiceCategory)),
@@ -68,6 +49,8 @@ class CertificateRequest(ApiModel):
 class ApplicationRequest(ApiModel):
     """`mechanic` reads only `certificates`. `change` ignores description, phone and radius."""
 
+    model_config = ConfigDict(validate_default=True)
+
     kind: ApplicationKind
     name: Annotated[SingleLineText, Field(min_length=1, max_length=80)] | None = None
     description: Description = ""
@@ -81,8 +64,6 @@ class ApplicationRequest(ApiModel):
     certificates: list[CertificateRequest] = Field(
         max_length=MAX_CERTIFICATE_COUNT, description="The full set, unchanged ones included."
     )
-
-    model_config = {"validate_default": True}
 
     @field_validator(*REQUIRED_FIELDS[ApplicationKind.INITIAL])
     @classmethod

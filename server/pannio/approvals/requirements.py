@@ -8,7 +8,11 @@ from pannio.approvals.schemas import CertificateRequirement
 from pannio.workshops.certificate_models import Certificate, CertificateKind, Verdict
 from pannio.workshops.models import ServiceCategory, WorkshopMember
 
-TRADE_REGISTER_SERVICES = {ServiceCategory.BRAKES, ServiceCategory.INSPECTION, ServiceCategory.OTHER}
+TRADE_REGISTER_SERVICES = {
+    ServiceCategory.BRAKES,
+    ServiceCategory.INSPECTION,
+    ServiceCategory.OTHER,
+}
 KINDS_WITH_REQUIRED_EXPIRY = {CertificateKind.LIABILITY_INSURANCE}
 
 

@@ -60,7 +60,9 @@ def build_application_response(
     application: Application, signer: MediaSigner, now: datetime
 ) -> ApplicationResponse:
     required_kinds = list_required_kinds(application.kind, application.services)
-    certificates = build_certificate_responses(application.certificates, required_kinds, signer, now)
+    certificates = build_certificate_responses(
+        application.certificates, required_kinds, signer, now
+    )
     return ApplicationResponse(
         **dict(ApplicationFields.model_validate(application)), certificates=certificates
     )

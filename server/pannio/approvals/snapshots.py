@@ -53,7 +53,9 @@ def build_application(
 def build_certificates(
     member_id: UUID, requests: Iterable[CertificateRequest]
 ) -> list[Certificate]:
-    sorted_requests = sorted(requests, key=lambda request: list(CertificateKind).index(request.kind))
+    sorted_requests = sorted(
+        requests, key=lambda request: list(CertificateKind).index(request.kind)
+    )
     return [
         Certificate(
             member_id=member_id,

@@ -56,7 +56,7 @@ def submit_application(
 
 
 def lock_applicant(session: Session, user_id: UUID, kind: ApplicationKind) -> WorkshopMember | None:
-    """Lock the user and their workshop, check that they may submit `kind`, and return the member."""
+    """Lock the user and their workshop, and return the membership if they may submit `kind`."""
     user = lock_user(session, user_id)
     member = find_membership(session, user_id)
     if member:

@@ -12,13 +12,10 @@ from pannio.approvals.requirements import (
     list_required_kinds,
 )
 from pannio.approvals.schemas import BusinessDetails
-from pannio.core.distance import compute_distance_km
 from pannio.core.errors import ValidationFailedError
 from pannio.postcodes.queries import resolve_postcode
 from pannio.workshops.certificate_models import CertificateKind
 from pannio.workshops.models import WorkshopMember
-
-MAX_PIN_DISTANCE_KM = 30
 
 
 def resolve_details(request: ApplicationRequest, member: WorkshopMember | None) -> BusinessDetails:
@@ -30,15 +27,9 @@ def resolve_details(request: ApplicationRequest, member: WorkshopMember | None) 
             return live_details
         values = dict(live_details) | {field: values[field] for field in REVIEWED_FIELDS}
     postcode = resolve_postcode(values["postcode"])
-    details = BusinessDetails.model_validate(
+    return BusinessDetails.model_validate(
         values | {"postcode": postcode.postcode, "city": postcode.city}
     )
-    if compute_distance_km(postcode, details) > MAX_PIN_DISTANCE_KM:
-        raise ValidationFailedError(
-            f"lat and lng are more than {MAX_PIN_DISTANCE_KM} km from the postcode's centre",
-            fields={"lat": "pin_too_far"},
-        )
-    return details
 
 
 def collect_field_errors(certificate: CertificateRequest, today: date) -> dict[str, str]:
@@ -46,7 +37,7 @@ def collect_field_errors(certificate: CertificateRequest, today: date) -> dict[s
     if certificate.kind is CertificateKind.OTHER and not certificate.title:
         errors["title"] = "required"
     if certificate.issued_on > today:
-        errors["issuedOn"] = "issued_in_future"
+        errors["issuedOn"] = "in_future"
     if certificate.expires_on is None and certificate.kind in KINDS_WITH_REQUIRED_EXPIRY:
         errors["expiresOn"] = "required"
     if certificate.expires_on and certificate.expires_on < today:
@@ -58,7 +49,7 @@ def validate_certificates(
     request: ApplicationRequest, services: Collection[str], today: date
 ) -> None:
     kinds = [certificate.kind for certificate in request.certificates]
-    fields = {}
+    fields: dict[str, str] = {}
     for index, certificate in enumerate(request.certificates):
         errors = collect_field_errors(certificate, today)
         is_repeated = certificate.kind in set(kinds[:index]) - {CertificateKind.OTHER}

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pannio.accounts.models import User
-from pannio.core.models import Entity
+from pannio.core.models import Entity, build_deadline_index
 
 MAX_RADIUS_KM = 50
 
@@ -49,6 +49,9 @@ class Workshop(Entity):
             postgresql_using="gist",
             postgresql_where=text("status = 'approved' AND available"),
         ),
+        Index(None, "created_at", "id"),
+        Index(None, "status", "created_at", "id"),
+        build_deadline_index("approval_expires_at"),
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)
@@ -82,6 +85,8 @@ class WorkshopMember(Entity):
     __tablename__ = "workshop_members"
     __table_args__ = (
         Index(None, "user_id", unique=True, postgresql_where=text("status <> 'removed'")),
+        Index(None, "user_id", "created_at"),
+        build_deadline_index("approval_expires_at"),
     )
 
     workshop_id: Mapped[UUID] = mapped_column(ForeignKey("workshops.id"), index=True)

@@ -222,12 +222,28 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_workshops_owner_id")),
     )
     op.create_index(
+        op.f("ix_workshops_approval_expires_at"),
+        "workshops",
+        ["approval_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("approval_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_workshops_created_at_id"), "workshops", ["created_at", "id"], unique=False
+    )
+    op.create_index(
         "ix_workshops_position",
         "workshops",
         [sa.literal_column("point(lng, lat)")],
         unique=False,
         postgresql_using="gist",
         postgresql_where=sa.text("status = 'approved' AND available"),
+    )
+    op.create_index(
+        op.f("ix_workshops_status_created_at_id"),
+        "workshops",
+        ["status", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "avatars",
@@ -487,6 +503,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workshop_members")),
     )
     op.create_index(
+        op.f("ix_workshop_members_approval_expires_at"),
+        "workshop_members",
+        ["approval_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("approval_expires_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_workshop_members_user_id"),
         "workshop_members",
         ["user_id"],
@@ -494,7 +517,126 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'removed'"),
     )
     op.create_index(
+        op.f("ix_workshop_members_user_id_created_at"),
+        "workshop_members",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_workshop_members_workshop_id"), "workshop_members", ["workshop_id"], unique=False
+    )
+    op.create_table(
+        "applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "initial",
+                "change",
+                "mechanic",
+                name="applicationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_resubmission", sa.Boolean(), nullable=False),
+        sa.Column("applicant_name", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("radius_km", sa.Integer(), nullable=False),
+        sa.Column("services", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("previous_details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=True),
+        sa.Column("address_key", sa.Text(), nullable=True),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="applicationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "reason_code",
+            sa.Enum(
+                "expired",
+                "illegible",
+                "name_differs",
+                "wrong_document",
+                "address_differs",
+                "other",
+                name="rejectionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'pending') = (decided_at IS NULL)", name=op.f("ck_applications_decided_at")
+        ),
+        sa.CheckConstraint(
+            "(status = 'rejected') = (reason_code IS NOT NULL)",
+            name=op.f("ck_applications_reason_code"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["workshop_members.id"], name=op.f("fk_applications_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_applications_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+    )
+    op.create_index(
+        op.f("ix_applications_address_key"), "applications", ["address_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_applications_member_id"),
+        "applications",
+        ["member_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_applications_member_id_submitted_at"),
+        "applications",
+        ["member_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_applications_name_key"), "applications", ["name_key"], unique=False)
+    op.create_index(
+        op.f("ix_applications_search_vector"),
+        "applications",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_applications_submitted_at_id"),
+        "applications",
+        ["submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_applications_workshop_id"), "applications", ["workshop_id"], unique=False
     )
     op.create_table(
         "disputes",
@@ -687,6 +829,190 @@ def upgrade() -> None:
         ["workshop_id", "job_id"],
         unique=True,
         postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "certificates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "business_registration",
+                "liability_insurance",
+                "trade_register",
+                "qualification",
+                "other",
+                name="certificatekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("issued_on", sa.Date(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column(
+            "verdict",
+            sa.Enum(
+                "pending", "verified", "rejected", name="verdict", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason_code",
+            sa.Enum(
+                "expired",
+                "illegible",
+                "name_differs",
+                "wrong_document",
+                "address_differs",
+                "other",
+                name="rejectionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("is_carried_over", sa.Boolean(), nullable=False),
+        sa.Column("is_new", sa.Boolean(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(verdict = 'rejected') = (reason_code IS NOT NULL)",
+            name=op.f("ck_certificates_reason_code"),
+        ),
+        sa.CheckConstraint(
+            "verdict = 'verified' OR NOT is_current", name=op.f("ck_certificates_is_current")
+        ),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_certificates_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_certificates_media_id")),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["workshop_members.id"], name=op.f("fk_certificates_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certificates")),
+        sa.UniqueConstraint(
+            "application_id", "sort_index", name=op.f("uq_certificates_application_id_sort_index")
+        ),
+    )
+    op.create_index(op.f("ix_certificates_media_id"), "certificates", ["media_id"], unique=False)
+    op.create_index(op.f("ix_certificates_member_id"), "certificates", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_certificates_member_id_kind"),
+        "certificates",
+        ["member_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("is_current AND kind <> 'other'"),
+    )
+    op.create_index(
+        op.f("ix_certificates_remind_at"),
+        "certificates",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_table(
+        "decisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "certificate_verified",
+                "certificate_rejected",
+                "certificate_reopened",
+                "application_approved",
+                "application_rejected",
+                "workshop_suspended",
+                "workshop_reinstated",
+                "mechanic_suspended",
+                name="decisionaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "application_kind",
+            sa.Enum(
+                "initial",
+                "change",
+                "mechanic",
+                name="applicationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "certificate_kind",
+            sa.Enum(
+                "business_registration",
+                "liability_insurance",
+                "trade_register",
+                "qualification",
+                "other",
+                name="certificatekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "reason_code",
+            sa.Enum(
+                "expired",
+                "illegible",
+                "name_differs",
+                "wrong_document",
+                "address_differs",
+                "other",
+                name="rejectionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_decisions_application_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["workshop_members.id"], name=op.f("fk_decisions_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_decisions_reviewer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workshop_id"], ["workshops.id"], name=op.f("fk_decisions_workshop_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_decisions")),
+    )
+    op.create_index(
+        op.f("ix_decisions_application_id"), "decisions", ["application_id"], unique=False
+    )
+    op.create_index(op.f("ix_decisions_member_id"), "decisions", ["member_id"], unique=False)
+    op.create_index(op.f("ix_decisions_reviewer_id"), "decisions", ["reviewer_id"], unique=False)
+    op.create_index(
+        op.f("ix_decisions_workshop_id_created_at_id"),
+        "decisions",
+        ["workshop_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "messages",
