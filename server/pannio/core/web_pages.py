@@ -4,14 +4,14 @@ import secrets
 from collections.abc import Sequence
 
 from fastapi.responses import HTMLResponse
-from jinja2 import Environment, PackageLoader, StrictUndefined
+from jinja2 import PackageLoader
 
-from pannio.core.i18n import Language
+from pannio.core.i18n import LOCALES, Language, template_environment
 
 APP_URL_SCHEME = "pannio"
 
-page_environment = Environment(
-    loader=PackageLoader("pannio.core"), autoescape=True, undefined=StrictUndefined
+page_environment = template_environment.overlay(
+    loader=PackageLoader("pannio.core"), autoescape=True
 )
 
 
@@ -22,10 +22,14 @@ def render_web_page(
     message: str,
     links: Sequence[tuple[str, str]],
     status_code: int = 200,
+    template_name: str = "page.html",
+    **context: object,
 ) -> HTMLResponse:
     """`links` are pairs of label and URL. A link into the app gets the page's URL fragment."""
     nonce = secrets.token_urlsafe()
-    html = page_environment.get_template("page.html").render(
+    html = page_environment.get_template(template_name).render(
+        context,
+        locale=LOCALES[language],
         language=language,
         title=title,
         message=message,

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pannio.core.models import Entity
+from pannio.core.models import Entity, build_deadline_index
 
 
 class MediaKind(StrEnum):
@@ -18,6 +18,7 @@ class Media(Entity):
     """An upload. Other tables attach it through an indexed foreign key to `media.id`."""
 
     __tablename__ = "media"
+    __table_args__ = (build_deadline_index("check_attachment_at"),)
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     kind: Mapped[MediaKind]
@@ -29,3 +30,5 @@ class Media(Entity):
     page_count: Mapped[int | None]
     duration_seconds: Mapped[float | None]
     created_at: Mapped[datetime]
+    # When the worker next deletes the upload unless a row refers to it.
+    check_attachment_at: Mapped[datetime | None]

@@ -1,3 +1,96 @@
-from fastapi import APIRouter
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from datetime import datetime, timedelta
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path, Query, Request
+from fastapi.responses import FileResponse
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.orm import Session
+from starlette.concurrency import run_in_threadpool
+from starlette.datastructures import UploadFile
+from starlette.requests import ClientDisconnect
+
+from pannio.accounts.dependencies import DetachedUser
+from pannio.core.dependencies import AppRuntime, CurrentTime
+from pannio.core.errors import NotFoundError, ValidationFailedError
+from pannio.core.rate_limits import RateLimit, enforce_rate_limit
+from pannio.media.errors import translate_full_disk
+from pannio.media.models import Media
+from pannio.media.schemas import MediaResponse
+from pannio.media.service import store_media
+from pannio.media.signing import SIGNED_URL_TTL, RequestMediaSigner
+from pannio.providers.storage import Storage
+
+UPLOAD_RATE_LIMIT = RateLimit("upload", max_hits=120, window=timedelta(minutes=10))
+MAX_CONCURRENT_CONVERSIONS = 2
+DOWNLOAD_HEADERS = {
+    "Cache-Control": f"private, max-age={SIGNED_URL_TTL.seconds}",
+    "Content-Security-Policy": "sandbox",
+    "X-Content-Type-Options": "nosniff",
+}
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": BINARY_SCHEMA}}
+UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
 
 router = APIRouter(tags=["media"])
+# A separate pool bounds the memory of decoders and leaves the request threads to other routes.
+conversion_executor = ThreadPoolExecutor(MAX_CONCURRENT_CONVERSIONS, "media-conversion")
+
+
+# An `UploadFile` parameter would make FastAPI read the body before it authenticates.
+@router.post("/media", status_code=201, openapi_extra={"requestBody": UPLOAD_BODY})
+async def upload_media(
+    request: Request,
+    user: DetachedUser,
+    runtime: AppRuntime,
+    signer: RequestMediaSigner,
+    now: CurrentTime,
+) -> MediaResponse:
+    """Store a photo (10 MiB), a video (60 s, 100 MiB) or a PDF (20 pages, 20 MiB)."""
+    storage = runtime.providers.storage
+    await runtime.database.run_transaction(enforce_rate_limit, UPLOAD_RATE_LIMIT, user.id, now)
+    media = await receive_media(request, storage, user.id, now)
+    try:
+        await runtime.database.run_transaction(Session.add, media)
+    except SQLAlchemyError:
+        await run_in_threadpool(storage.delete_directory, str(media.id))
+        raise
+    return signer.sign_media(media)
+
+
+async def receive_media(request: Request, storage: Storage, owner_id: UUID, now: datetime) -> Media:
+    try:
+        with translate_full_disk():
+            async with request.form(max_files=1, max_fields=1) as form:
+                file = form.get("file")
+                if not isinstance(file, UploadFile):
+                    raise ValidationFailedError("file is missing", fields={"file": "required"})
+                conversion = conversion_executor.submit(
+                    store_media, storage, owner_id, file.file, file.filename or "", now
+                )
+                return await asyncio.wrap_future(conversion)
+    except ClientDisconnect as error:
+        raise ValidationFailedError("client disconnected during the upload") from error
+
+
+@router.get(
+    "/media/{media_id}/{variant}",
+    response_class=FileResponse,
+    responses={200: {"content": {"*/*": {"schema": BINARY_SCHEMA}}}},
+)
+def download_media(
+    media_id: UUID,
+    variant: Annotated[str, Path(max_length=20)],
+    expires: int,
+    signature: Annotated[str, Query(max_length=100)],
+    runtime: AppRuntime,
+    signer: RequestMediaSigner,
+) -> FileResponse:
+    """Serve a signed URL from a `MediaResponse`. Range requests are supported."""
+    signer.verify_signature(media_id, variant, expires, signature)
+    path = runtime.providers.storage.get_path(f"{media_id}/{variant}")
+    if not path.is_file():
+        raise NotFoundError(f"media_id={media_id} has no variant={variant}")
+    return FileResponse(path, headers=DOWNLOAD_HEADERS)

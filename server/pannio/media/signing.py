@@ -7,8 +7,10 @@ from uuid import UUID
 from fastapi import Depends, Request
 
 from pannio.core.dependencies import AppRuntime, CurrentTime
+from pannio.core.errors import NotFoundError
 from pannio.media.models import Media
 from pannio.media.schemas import MediaResponse
+from pannio.media.variants import ORIGINAL_VARIANTS, THUMBNAIL_VARIANT, build_page_variant
 
 SIGNED_URL_TTL = timedelta(hours=1)
 
@@ -22,14 +24,14 @@ class MediaSigner:
     now: datetime
 
     def sign_media(self, media: Media) -> MediaResponse:
-        page_numbers = range(1, (media.page_count or 0) + 1)
+        page_variants = map(build_page_variant, range(media.page_count or 0))
         return MediaResponse(
             id=media.id,
             kind=media.kind,
             file_name=media.file_name,
-            url=self.build_url(media.id, "original"),
-            thumbnail_url=self.build_url(media.id, "thumbnail"),
-            page_urls=[self.build_url(media.id, f"page-{number}") for number in page_numbers],
+            url=self.build_url(media.id, ORIGINAL_VARIANTS[media.kind]),
+            thumbnail_url=self.build_url(media.id, THUMBNAIL_VARIANT),
+            page_urls=[self.build_url(media.id, variant) for variant in page_variants],
             width=media.width,
             height=media.height,
             duration_seconds=media.duration_seconds,
@@ -39,6 +41,12 @@ class MediaSigner:
         expires = int((self.now + SIGNED_URL_TTL).timestamp())
         signature = self.compute_signature(media_id, variant, expires)
         return f"{self.base_url}media/{media_id}/{variant}?expires={expires}&signature={signature}"
+
+    def verify_signature(self, media_id: UUID, variant: str, expires: int, signature: str) -> None:
+        expected_signature = self.compute_signature(media_id, variant, expires)
+        is_authentic = hmac.compare_digest(signature.encode(), expected_signature.encode())
+        if not is_authentic or expires < self.now.timestamp():
+            raise NotFoundError(f"signature for media_id={media_id} is invalid or has expired")
 
     def compute_signature(self, media_id: UUID, variant: str, expires: int) -> str:
         message = f"media:{media_id}:{variant}:{expires}".encode()

@@ -98,8 +98,16 @@ def upgrade() -> None:
         sa.Column("page_count", sa.Integer(), nullable=True),
         sa.Column("duration_seconds", sa.Double(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("check_attachment_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(
+        op.f("ix_media_check_attachment_at"),
+        "media",
+        ["check_attachment_at"],
+        unique=False,
+        postgresql_where=sa.text("check_attachment_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_media_content_hash"), "media", ["content_hash"], unique=False)
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)

@@ -1,0 +1,7 @@
+import { apiClient } from '../api/client';
+
+/** @returns {Promise<import('../api/schema').NearbyWorkshop[]>} */
+export async function listNearbyWorkshops({ lat, lng }) {
+  const response = await apiClient.get('/workshops', { params: { lat, lng } });
+  return response.data.items;
+}

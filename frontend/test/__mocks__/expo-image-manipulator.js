@@ -1,0 +1,4 @@
+module.exports = {
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+};

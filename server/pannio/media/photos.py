@@ -1,0 +1,45 @@
+from pathlib import Path
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from pannio.media.conversion import (
+    MEBIBYTE,
+    MediaProperties,
+    check_file_size,
+    check_pixel_count,
+    save_jpeg,
+    save_thumbnail,
+)
+from pannio.media.errors import FileTruncatedError, PhotoTooLargeError, TooManyPixelsError
+from pannio.media.models import MediaKind
+from pannio.media.variants import ORIGINAL_VARIANTS
+
+MAX_PHOTO_BYTES = 10 * MEBIBYTE
+MAX_PHOTO_EDGE_PX = 2560
+PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+
+register_heif_opener()
+
+
+def convert_photo(source: BinaryIO, output_directory: Path) -> MediaProperties:
+    check_file_size(source, MAX_PHOTO_BYTES, PhotoTooLargeError)
+    photo = decode_upright_photo(source)
+    save_jpeg(photo, output_directory / ORIGINAL_VARIANTS[MediaKind.PHOTO])
+    save_thumbnail(photo, output_directory)
+    return MediaProperties(MediaKind.PHOTO, photo.width, photo.height)
+
+
+def decode_upright_photo(source: BinaryIO) -> Image.Image:
+    try:
+        photo = Image.open(source, formats=PHOTO_FORMATS)
+        check_pixel_count(photo.width, photo.height)
+        photo.thumbnail((MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX), reducing_gap=1)
+        photo.load()
+        ImageOps.exif_transpose(photo, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError(str(error)) from error
+    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+        raise FileTruncatedError(f"photo decoding raised {type(error).__name__}") from error
+    return photo
