@@ -36,12 +36,13 @@ export async function restoreLogin() {
 
 export async function startLogin({ token, user }) {
   await adapters.tokenStorage.writeToken(token);
-  useLoginStore.setState({ token });
+  useLoginStore.setState({ token, user });
   await setCurrentUser(user);
 }
 
 export async function setCurrentUser(user) {
-  if (!useLoginStore.getState().token) return;
+  // A response can arrive after its user has signed out.
+  if (useLoginStore.getState().user?.id !== user.id) return;
   useLoginStore.setState({ user });
   await Promise.all([
     AsyncStorage.setItem(USER_KEY, JSON.stringify(user)),
@@ -49,11 +50,19 @@ export async function setCurrentUser(user) {
   ]);
 }
 
-export async function endLogin() {
+/**
+ * Signs out without the server. The token stays in the keychain until `useTokenRevocation` has
+ * revoked it, which also stops its pushes.
+ */
+export async function endLoginLocally() {
   useLoginStore.setState({ token: null, user: null });
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(USER_DATA_PREFIX)));
-  await adapters.tokenStorage.deleteToken();
+}
+
+/** Ends a login whose token the server has refused. */
+export async function endLogin() {
+  await Promise.all([adapters.tokenStorage.deleteToken(), endLoginLocally()]);
 }
 
 /** Calls `listener` after a sign-out or a refused token. Returns the function that unsubscribes. */

@@ -1,0 +1,30 @@
+import * as Linking from 'expo-linking';
+import { useTranslation } from '../i18n';
+import { showToast } from '../stores/toastStore';
+import { getErrorMessage } from '../utils/errorMessages';
+import { useConfig } from './accountHooks';
+
+/** Returns the operator's privacy policy and legal notice, each as `{ label, icon, openLink }`. */
+export function useLegalLinks() {
+  const { t } = useTranslation();
+  const configQuery = useConfig();
+
+  async function openConfiguredUrl(fieldName) {
+    const { data: config, error } = configQuery.data ? configQuery : await configQuery.refetch();
+    if (config) await Linking.openURL(config[fieldName]);
+    else showToast(getErrorMessage(error), 'error');
+  }
+
+  return [
+    {
+      label: t('accounts.privacyPolicy'),
+      icon: 'shield-half',
+      openLink: () => openConfiguredUrl('privacyPolicyUrl'),
+    },
+    {
+      label: t('accounts.legalNotice'),
+      icon: 'document-text',
+      openLink: () => openConfiguredUrl('legalNoticeUrl'),
+    },
+  ];
+}
