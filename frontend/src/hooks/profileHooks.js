@@ -1,6 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { getProfile, requestDeletion, setPassword, updateProfile } from '../services/profileService';
+import {
+  getProfile,
+  requestDeletion,
+  setPassword,
+  updateProfile,
+} from '../services/profileService';
 import { setCurrentUser } from '../stores/loginStore';
 import { queryKeys } from './queryKeys';
 import { useApiMutation } from './useApiMutation';

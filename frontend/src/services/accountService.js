@@ -24,7 +24,9 @@ export async function verifyEmailCode(request) {
 }
 
 export async function revokeLogin(token) {
-  await apiClient.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
+  await apiClient.post('/auth/logout', undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
 }
 
 /** @returns {Promise<import('../api/schema').ConfigResponse>} */

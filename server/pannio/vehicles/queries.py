@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from pannio.accounts.queries import lock_user
 from pannio.core.errors import NotFoundError
 from pannio.vehicles.models import Vehicle
 
@@ -22,6 +23,12 @@ def get_owned_vehicle(session: Session, vehicle_id: UUID, owner_id: UUID) -> Veh
     if vehicle is None or vehicle.owner_id != owner_id:
         raise NotFoundError(f"owner_id={owner_id} has no vehicle_id={vehicle_id}")
     return vehicle
+
+
+def lock_owned_vehicle(session: Session, vehicle_id: UUID, owner_id: UUID) -> Vehicle:
+    """Like `get_owned_vehicle`, under the owner's row lock."""
+    lock_user(session, owner_id)
+    return get_owned_vehicle(session, vehicle_id, owner_id)
 
 
 def find_default_vehicle(session: Session, owner_id: UUID) -> Vehicle | None:

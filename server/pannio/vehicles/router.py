@@ -7,9 +7,11 @@ from pannio.core.dependencies import CurrentTime, DatabaseSession
 from pannio.core.pagination import Page
 from pannio.vehicles import service
 from pannio.vehicles.queries import list_owned_vehicles
+from pannio.vehicles.records_router import router as records_router
 from pannio.vehicles.schemas import VehicleRequest, VehicleResponse
 
 router = APIRouter(tags=["vehicles"])
+router.include_router(records_router)
 
 
 @router.get("/vehicles")

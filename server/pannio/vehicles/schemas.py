@@ -1,11 +1,14 @@
 import re
 import unicodedata
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from pannio.core.schemas import ApiModel, SingleLineText
+from pannio.core.schemas import ApiModel, CalendarDate, Cents, IdempotencyKey, SingleLineText
+from pannio.media.schemas import MediaResponse
+from pannio.vehicles.models import DocumentKind
 
 MIN_YEAR = 1950
 MAX_MILEAGE_KM = 5_000_000
@@ -44,3 +47,39 @@ class VehicleResponse(ApiModel):
     plate: str
     mileage_km: int
     is_default: bool
+
+
+class VehicleDocumentRequest(ApiModel):
+    kind: DocumentKind
+    media_id: UUID = Field(description="A photo or a PDF.")
+    expires_on: CalendarDate | None = None
+
+
+class VehicleDocumentResponse(ApiModel):
+    id: UUID
+    vehicle_id: UUID
+    kind: DocumentKind
+    media: MediaResponse
+    expires_on: date | None
+
+
+class ServiceRecordRequest(ApiModel):
+    date: CalendarDate = Field(description="At most today.")
+    mileage_km: MileageKm
+    description: SingleLineText = Field(min_length=1, max_length=200)
+    amount_cents: Cents | None = None
+
+
+class CreateServiceRecordRequest(ServiceRecordRequest):
+    idempotency_key: IdempotencyKey
+
+
+class ServiceRecordResponse(ApiModel):
+    id: UUID
+    vehicle_id: UUID
+    job_id: UUID | None = Field(description="Null for the driver's own entry, which is editable.")
+    category: str | None
+    date: date
+    mileage_km: int
+    description: str
+    amount_cents: int | None

@@ -11,7 +11,7 @@ from pannio.core.errors import ValidationFailedError
 from pannio.core.local_time import get_local_date
 from pannio.vehicles.errors import VehicleLimitReachedError
 from pannio.vehicles.models import Vehicle
-from pannio.vehicles.queries import get_owned_vehicle, list_owned_vehicles
+from pannio.vehicles.queries import list_owned_vehicles, lock_owned_vehicle
 from pannio.vehicles.schemas import VehicleRequest
 
 MAX_VEHICLES_PER_DRIVER = 20
@@ -38,8 +38,7 @@ def create_vehicle(
 def update_vehicle(
     session: Session, vehicle_id: UUID, owner_id: UUID, request: VehicleRequest, now: datetime
 ) -> Vehicle:
-    lock_user(session, owner_id)
-    vehicle = get_owned_vehicle(session, vehicle_id, owner_id)
+    vehicle = lock_owned_vehicle(session, vehicle_id, owner_id)
     other_vehicles = [other for other in list_owned_vehicles(session, owner_id) if other != vehicle]
     validate_vehicle(request, other_vehicles, now)
     assign_fields(vehicle, request)
@@ -50,8 +49,7 @@ def update_vehicle(
 
 def delete_vehicle(session: Session, vehicle_id: UUID, owner_id: UUID) -> None:
     """Delete the vehicle with its records. Its jobs keep their own copy of its details."""
-    lock_user(session, owner_id)
-    session.delete(get_owned_vehicle(session, vehicle_id, owner_id))
+    session.delete(lock_owned_vehicle(session, vehicle_id, owner_id))
     if remaining_vehicles := list_owned_vehicles(session, owner_id):
         set_default_vehicle(session, remaining_vehicles[0])
 

@@ -18,7 +18,10 @@ export default function WelcomeScreen({ navigation }) {
       <WelcomeHero />
       <SignInForm />
       <View style={styles.links}>
-        <Touchable style={styles.createAccount} onPress={() => navigation.navigate('CreateAccount')}>
+        <Touchable
+          style={styles.createAccount}
+          onPress={() => navigation.navigate('CreateAccount')}
+        >
           <AppText isMuted align="center">
             {t('welcome.newHere')}{' '}
             <AppText variant="bodyStrong" color={colors.primary}>

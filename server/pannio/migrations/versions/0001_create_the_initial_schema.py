@@ -461,6 +461,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("category", sa.Text(), nullable=True),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("mileage_km", sa.Integer(), nullable=False),
@@ -474,12 +475,66 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_service_records")),
         sa.UniqueConstraint("job_id", name=op.f("uq_service_records_job_id")),
+        sa.UniqueConstraint(
+            "vehicle_id",
+            "idempotency_key",
+            name=op.f("uq_service_records_vehicle_id_idempotency_key"),
+        ),
     )
     op.create_index(
         op.f("ix_service_records_vehicle_id_date_id"),
         "service_records",
         ["vehicle_id", "date", "id"],
         unique=False,
+    )
+    op.create_table(
+        "vehicle_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "registration",
+                "insurance",
+                "inspection",
+                "invoice",
+                "other",
+                name="documentkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"],
+            ["media.id"],
+            name=op.f("fk_vehicle_documents_media_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_vehicle_documents_vehicle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicle_documents")),
+        sa.UniqueConstraint(
+            "vehicle_id", "media_id", name=op.f("uq_vehicle_documents_vehicle_id_media_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_vehicle_documents_media_id"), "vehicle_documents", ["media_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_vehicle_documents_remind_at"),
+        "vehicle_documents",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
     )
     op.create_table(
         "workshop_members",

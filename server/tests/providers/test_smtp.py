@@ -1,0 +1,107 @@
+"""Each test talks to a server that it starts on the loopback interface."""
+
+import socket
+from email import message_from_bytes, policy
+
+import pytest
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+
+from pannio.providers.mail import Email, MailDeliveryError
+from pannio.providers.smtp import SmtpMailer
+
+LOOPBACK_HOST = "127.0.0.1"
+REFUSED_ADDRESS = "unknown@example.com"
+EMAIL = Email("ipek@example.com", "Giriş bağlantınız", "Zażółć gęślą jaźń")
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.messages = []
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        if REFUSED_ADDRESS in envelope.rcpt_tos:
+            return f"550 {REFUSED_ADDRESS} has no mailbox"
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+def authenticate_client(_server, _session, _envelope, _mechanism, credentials):
+    return AuthResult(success=credentials == (b"pannio", b"secret"), handled=False)
+
+
+@pytest.fixture
+def unresponsive_socket():
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        yield listener
+
+
+@pytest.fixture
+def smtp_server():
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        port = listener.getsockname()[1]
+    controller = Controller(
+        RecordingHandler(),
+        LOOPBACK_HOST,
+        port,
+        ready_timeout=30,
+        authenticator=authenticate_client,
+        auth_require_tls=False,
+    )
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+def send_email(port, email=EMAIL, security="none", **options):
+    sender = "Pannio <hello@pannio.example>"
+    mailer = SmtpMailer(host=LOOPBACK_HOST, port=port, sender=sender, security=security, **options)
+    mailer.send_email(email)
+
+
+def test_non_ascii_subject_and_text_arrive_intact(smtp_server):
+    send_email(smtp_server.port)
+
+    [message] = smtp_server.handler.messages
+    assert Email(message["To"], message["Subject"], message.get_content().strip()) == EMAIL
+
+
+def test_international_domain_is_encoded(smtp_server):
+    send_email(smtp_server.port, Email("info@müller.example", "Subject", "Text"))
+
+    assert smtp_server.handler.messages[0]["To"] == "info@xn--mller-kva.example"
+
+
+def test_line_break_in_subject_adds_no_header(smtp_server):
+    send_email(smtp_server.port, Email(EMAIL.to, "Hello\r\nReply-To: other@example.com", "Text"))
+
+    assert smtp_server.handler.messages[0]["Reply-To"] is None
+
+
+def test_correct_credentials_deliver_message(smtp_server):
+    send_email(smtp_server.port, username="pannio", password="secret")
+
+    assert len(smtp_server.handler.messages) == 1
+
+
+def test_incorrect_credentials_raise_delivery_error(smtp_server):
+    with pytest.raises(MailDeliveryError, match="SMTPAuthenticationError"):
+        send_email(smtp_server.port, username="pannio", password="incorrect")
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_server_without_tls_raises_delivery_error(smtp_server, security):
+    with pytest.raises(MailDeliveryError):
+        send_email(smtp_server.port, security=security)
+
+
+def test_refusal_does_not_quote_recipient(smtp_server):
+    with pytest.raises(MailDeliveryError) as error_info:
+        send_email(smtp_server.port, Email(REFUSED_ADDRESS, "Subject", "Text"))
+
+    assert REFUSED_ADDRESS not in str(error_info.value)
+
+
+def test_unresponsive_server_times_out(unresponsive_socket):
+    with pytest.raises(MailDeliveryError):
+        send_email(unresponsive_socket.getsockname()[1], timeout_seconds=0.05)

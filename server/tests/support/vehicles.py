@@ -1,0 +1,23 @@
+"""Requests for the records of a driver's default vehicle."""
+
+from uuid import uuid4
+
+from tests.support.media import upload_photo
+
+SERVICE_RECORD = {
+    "date": "2026-08-02",
+    "mileageKm": 84_000,
+    "description": "Wiper blades",
+    "amountCents": 2490,
+}
+
+
+def create_document(client, **overrides):
+    media_id = overrides.get("mediaId") or upload_photo(client)["id"]
+    body = {"kind": "insurance", "mediaId": media_id}
+    return client.post(f"/vehicles/{client.vehicle_id}/documents", json=body | overrides)
+
+
+def create_service_record(client, **overrides):
+    body = SERVICE_RECORD | {"idempotencyKey": str(uuid4())}
+    return client.post(f"/vehicles/{client.vehicle_id}/service-records", json=body | overrides)
