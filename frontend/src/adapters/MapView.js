@@ -9,6 +9,7 @@ import { CAMERA_DURATION_MS, getCircleColors, LINE_STYLE } from './mapStyles';
 /**
  * The camera follows `centre` or `fitTo` until the user drags the map, and again once
  * `recentreKey` changes. A marker's `element` is drawn once, so a new appearance needs a new `id`.
+ * `bottomInset` keeps the map's attribution clear of a sheet that overlaps it.
  *
  *   <adapters.MapView centre={job} spanKm={2} markers={[{ id, lat, lng, label, element }]} />
  */
@@ -18,6 +19,7 @@ export default function MapView({
   line,
   isInteractive = false,
   recentreKey,
+  bottomInset = 0,
   style,
   onPress,
   ...regionProps
@@ -51,6 +53,7 @@ export default function MapView({
         ref={mapRef}
         style={styles.fill}
         initialRegion={region}
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         userInterfaceStyle="light"
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}

@@ -3,6 +3,8 @@ import * as Location from 'expo-location';
 export const POSITION_TIMEOUT_MS = 5_000;
 export const MAX_POSITION_AGE_MS = 60_000;
 const WATCH_INTERVAL_MS = 5_000;
+// Dismissing Android's settings dialog resumes the app, which would ask for the position again.
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 export function parsePosition({ coords }) {
   return { lat: coords.latitude, lng: coords.longitude };
@@ -19,7 +21,7 @@ function measureLocation() {
       () => reject(new Error(`No position within timeout_ms=${POSITION_TIMEOUT_MS}`)),
       POSITION_TIMEOUT_MS,
     );
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+    Location.getCurrentPositionAsync(POSITION_OPTIONS)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
@@ -42,7 +44,7 @@ export const location = {
   async watchPosition(onPosition) {
     const subscription = await Location.watchPositionAsync(
       // The default distance filter reports nothing for a parked vehicle.
-      { accuracy: Location.Accuracy.High, distanceInterval: 0, timeInterval: WATCH_INTERVAL_MS },
+      { ...POSITION_OPTIONS, distanceInterval: 0, timeInterval: WATCH_INTERVAL_MS },
       (update) => onPosition(parsePosition(update)),
     );
     return () => subscription.remove();

@@ -1,1 +1,3 @@
-export const homeRoutes = {};
+import NearbyWorkshopsScreen from './NearbyWorkshopsScreen';
+
+export const homeRoutes = { NearbyWorkshops: NearbyWorkshopsScreen };

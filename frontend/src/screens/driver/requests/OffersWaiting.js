@@ -1,18 +1,87 @@
+import { useEffect, useEffectEvent } from 'react';
+import ChatList from '../../../components/chat/ChatList';
 import JobStatusBadge from '../../../components/JobStatusBadge';
 import { EmptyState, Screen } from '../../../components/ui';
+import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../i18n';
+import { formatTime } from '../../../utils/dateFormat';
 import { getJobTitle } from '../../../utils/jobLabels';
+import { formatKilometres } from '../../../utils/numberFormat';
+import ApproximatePositionNotice from './ApproximatePositionNotice';
+import CancelRequestButton from './CancelRequestButton';
+import OfferList from './OfferList';
+import { listOpenOffers } from './offerSorting';
+import { formatRemainingTime } from './remainingTime';
+import RequestDetails from './RequestDetails';
+import SafetyNotice from './SafetyNotice';
+import SearchCard from './SearchCard';
+import { useOfferAnnouncements } from './useOfferAnnouncements';
+
+const CLOCK_INTERVAL_MS = 5_000;
+
+function buildHeaderTexts(t, job, offerCount, nowMs) {
+  if (offerCount > 0) {
+    return {
+      title: t('offers.count', { count: offerCount }),
+      subtitle: t('requests.openFor', { duration: formatRemainingTime(job.expiresAt, nowMs) }),
+    };
+  }
+  return {
+    title: job.type === 'emergency' ? t('home.breakdownHelp') : getJobTitle(job),
+    subtitle: t('requests.sentWithin', {
+      time: formatTime(job.createdAt),
+      distance: formatKilometres(job.radiusKm),
+    }),
+  };
+}
 
 /** The driver's view of a job while it is `requested`. */
 export default function OffersWaiting({ job, onRefresh }) {
   const { t } = useTranslation();
+  // A response can be newer than the clock's last tick.
+  const nowMs = Math.max(useServerTimeMs(CLOCK_INTERVAL_MS), Date.parse(job.serverTime));
+  const offers = listOpenOffers(job, nowMs);
+  const hasExpired = Date.parse(job.expiresAt) <= nowMs;
+  const headerTexts = buildHeaderTexts(t, job, offers.length, nowMs);
+  const isEditable = job.allowedActions.includes('edit_request');
+
+  useOfferAnnouncements(offers);
+  const refreshJob = useEffectEvent(() => onRefresh());
+  useEffect(() => {
+    if (hasExpired) refreshJob();
+  }, [hasExpired]);
+
+  if (hasExpired) {
+    return (
+      <Screen {...headerTexts} onRefresh={onRefresh}>
+        <EmptyState
+          icon="time"
+          tone="neutral"
+          title={t('requests.expiredTitle')}
+          message={t('requests.expiredMessage')}
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
-      title={getJobTitle(job)}
+      {...headerTexts}
       headerRight={<JobStatusBadge status={job.status} />}
+      footer={job.allowedActions.includes('cancel') && <CancelRequestButton jobId={job.id} />}
       onRefresh={onRefresh}
     >
-      <EmptyState icon="radio" title={t('requests.notifying')} />
+      {isEditable && job.type === 'emergency' && job.isPositionApproximate && (
+        <ApproximatePositionNotice jobId={job.id} />
+      )}
+      {offers.length > 0 ? (
+        <OfferList job={job} offers={offers} nowMs={nowMs} />
+      ) : (
+        <SearchCard job={job} nowMs={nowMs} />
+      )}
+      <ChatList jobId={job.id} excludedWorkshopIds={offers.map((offer) => offer.workshopId)} />
+      {isEditable && <RequestDetails job={job} hasPositionRow={offers.length > 0} />}
+      {job.type === 'emergency' && <SafetyNotice />}
     </Screen>
   );
 }

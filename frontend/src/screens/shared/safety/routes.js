@@ -1,1 +1,3 @@
-export const safetyRoutes = {};
+import SafetyScreen from './SafetyScreen';
+
+export const safetyRoutes = { Safety: SafetyScreen };

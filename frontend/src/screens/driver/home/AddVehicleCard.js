@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, Card, Column, Icon, Row } from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
+import { colors } from '../../../theme/tokens';
+
+export default function AddVehicleCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card variant="tinted">
+      <Row>
+        <Column flex={1}>
+          <Column gap="xxs">
+            <AppText role="heading" variant="heading">
+              {t('vehicles.emptyTitle')}
+            </AppText>
+            <AppText variant="caption" isMuted>
+              {t('vehicles.emptyMessage')}
+            </AppText>
+          </Column>
+          <Button
+            isCompact
+            icon="add"
+            label={t('vehicles.add')}
+            style={styles.button}
+            onPress={() => navigation.navigate('VehicleForm')}
+          />
+        </Column>
+        <Icon name="car-sport" size={80} color={colors.tintBorder} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', maxWidth: '100%' } });

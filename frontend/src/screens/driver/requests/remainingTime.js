@@ -1,0 +1,10 @@
+import { countMinutesUntil } from '../../../utils/dateFormat';
+import { formatMinutes } from '../../../utils/numberFormat';
+
+const MAX_EXACT_MINUTES = 120;
+
+/** "18 min", or whole hours when the `deadline` is far away. */
+export function formatRemainingTime(deadline, nowMs) {
+  const minutes = countMinutesUntil(deadline, nowMs);
+  return formatMinutes(minutes > MAX_EXACT_MINUTES ? minutes - (minutes % 60) : minutes);
+}
