@@ -1,3 +1,4 @@
+import JobPrefetcher from '../components/JobPrefetcher';
 import { bookingRoutes } from '../screens/driver/booking/routes';
 import HomeScreen from '../screens/driver/home/HomeScreen';
 import { homeRoutes } from '../screens/driver/home/routes';
@@ -33,5 +34,5 @@ const ROUTES = {
 };
 
 export default function DriverNavigator() {
-  return <ScreenStack routes={ROUTES} />;
+  return (<><JobPrefetcher /><ScreenStack routes={ROUTES} /></>);
 }

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, FormField, Row } from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
 import { getServerTimeMs } from '../../../stores/serverClockStore';
 
 const DEFAULT_WINDOW_DAYS = 7;

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import ChatList from '../../../components/chat/ChatList';
 import JobStatusBadge from '../../../components/JobStatusBadge';
+import PushPermissionNotice from '../../../components/PushPermissionNotice';
 import { EmptyState, Screen } from '../../../components/ui';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../i18n';
@@ -82,6 +83,7 @@ export default function OffersWaiting({ job, onRefresh }) {
       <ChatList jobId={job.id} excludedWorkshopIds={offers.map((offer) => offer.workshopId)} />
       {isEditable && <RequestDetails job={job} hasPositionRow={offers.length > 0} />}
       {job.type === 'emergency' && <SafetyNotice />}
+      <PushPermissionNotice />
     </Screen>
   );
 }

@@ -1,0 +1,121 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import MapView from './MapView';
+
+const mockAnimateToRegion = jest.fn();
+const mockAnimateMarker = jest.fn();
+
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
+jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+
+  function createNativeComponent(testID, methods) {
+    return function NativeComponent({ ref, ...props }) {
+      useImperativeHandle(ref, () => methods);
+      return <View testID={testID} {...props} />;
+    };
+  }
+
+  return {
+    __esModule: true,
+    default: createNativeComponent('map', {
+      animateToRegion: (region) => mockAnimateToRegion(region),
+    }),
+    Marker: createNativeComponent('marker', {
+      animateMarkerToCoordinate: (coordinate) => mockAnimateMarker(coordinate),
+    }),
+    Circle: createNativeComponent('circle'),
+    Polyline: createNativeComponent('line'),
+  };
+});
+
+const BERLIN = { lat: 52.52, lng: 13.405 };
+const POTSDAM = { lat: 52.39, lng: 13.06 };
+const POTSDAM_COORDINATE = { latitude: 52.39, longitude: 13.06 };
+
+function buildMap(props) {
+  return <MapView centre={BERLIN} isInteractive {...props} />;
+}
+
+async function renderMap(props) {
+  await render(buildMap(props));
+  await fireEvent(screen.getByTestId('map'), 'mapReady');
+  mockAnimateToRegion.mockClear();
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('fits the region around every position', async () => {
+  await renderMap({ fitTo: [BERLIN, POTSDAM] });
+
+  const region = screen.getByTestId('map').props.initialRegion;
+  expect(region.latitude + region.latitudeDelta / 2).toBeGreaterThan(BERLIN.lat);
+  expect(region.longitude - region.longitudeDelta / 2).toBeLessThan(POTSDAM.lng);
+});
+
+test('follows a new centre', async () => {
+  await renderMap();
+
+  await screen.rerender(buildMap({ centre: POTSDAM }));
+
+  expect(mockAnimateToRegion).toHaveBeenCalledWith(expect.objectContaining(POTSDAM_COORDINATE));
+});
+
+test('stays where the user dragged it', async () => {
+  await renderMap();
+  await fireEvent(screen.getByTestId('map'), 'panDrag');
+
+  await screen.rerender(buildMap({ centre: POTSDAM }));
+
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+});
+
+test('returns to the centre when recentreKey changes', async () => {
+  await renderMap({ recentreKey: 0 });
+  await fireEvent(screen.getByTestId('map'), 'panDrag');
+
+  await screen.rerender(buildMap({ recentreKey: 1 }));
+
+  expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('reports a tap as a position', async () => {
+  const onPress = jest.fn();
+  await renderMap({ onPress });
+
+  await fireEvent(screen.getByTestId('map'), 'press', {
+    nativeEvent: { coordinate: POTSDAM_COORDINATE },
+  });
+
+  expect(onPress).toHaveBeenCalledWith(POTSDAM);
+});
+
+test('stops tracking the view of a marker after its first paint', async () => {
+  jest.useFakeTimers();
+  await renderMap({ markers: [{ id: 'workshop', ...BERLIN }] });
+
+  await act(() => jest.runOnlyPendingTimers());
+
+  expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
+});
+
+test('animates a gliding marker instead of moving it at once', async () => {
+  await renderMap({ markers: [{ id: 'van', isGliding: true, ...BERLIN }] });
+
+  await screen.rerender(buildMap({ markers: [{ id: 'van', isGliding: true, ...POTSDAM }] }));
+
+  expect(mockAnimateMarker).toHaveBeenLastCalledWith(POTSDAM_COORDINATE);
+  expect(screen.getByTestId('marker')).not.toHaveProp('coordinate', POTSDAM_COORDINATE);
+});
+
+test('gives the radius of a circle in metres', async () => {
+  await renderMap({ circles: [{ ...BERLIN, radiusKm: 15 }] });
+
+  expect(screen.getByTestId('circle')).toHaveProp('radius', 15_000);
+});
+
+test('draws the line to its end position', async () => {
+  await renderMap({ line: [BERLIN, POTSDAM] });
+
+  expect(screen.getByTestId('line').props.coordinates[1]).toEqual(POTSDAM_COORDINATE);
+});
