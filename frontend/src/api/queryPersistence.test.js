@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -13,7 +14,7 @@ const YEAR_MS = 365 * 86_400_000;
 let queryClient;
 
 function loadQuery(name, data, options = PERSISTED_QUERY) {
-  return queryClient.prefetchQuery({ queryKey: [name], queryFn: () => data, ...options });
+  return queryClient.query({ queryKey: [name], queryFn: () => data, ...options }).catch(noop);
 }
 
 function saveCache() {

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { noop, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { buildJobQuery, useJobs } from '../hooks/jobHooks';
 import { useIsOffline } from '../stores/connectionStore';
@@ -11,7 +11,8 @@ async function prefetchJobs(queryClient, jobs, signal) {
     if (signal.aborted) return;
     const query = buildJobQuery(job.id);
     const isSaved = queryClient.getQueryData(query.queryKey)?.status === job.status;
-    if (!isSaved) await queryClient.prefetchQuery({ ...query, staleTime: 0 });
+    // A failure stays in the query's state, where the job's screen shows it.
+    if (!isSaved) await queryClient.query({ ...query, staleTime: 0 }).catch(noop);
   }
 }
 
