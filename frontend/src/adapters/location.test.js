@@ -22,7 +22,10 @@ test('reports a permission that is denied for good', async () => {
 });
 
 test('reports the answer to a permission request', async () => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({
+    granted: true,
+    canAskAgain: true,
+  });
 
   expect(await location.requestPermission()).toMatchObject({ isGranted: true });
 });

@@ -34,5 +34,10 @@ const ROUTES = {
 };
 
 export default function DriverNavigator() {
-  return (<><JobPrefetcher /><ScreenStack routes={ROUTES} /></>);
+  return (
+    <>
+      <JobPrefetcher />
+      <ScreenStack routes={ROUTES} />
+    </>
+  );
 }

@@ -21,7 +21,9 @@ export default function PulseRing({ phase, tone }) {
 
   useEffect(() => {
     if (isMotionReduced) return;
-    cycle.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS, easing: Easing.linear }), -1));
+    cycle.set(
+      withRepeat(withTiming(1, { duration: PULSE_DURATION_MS, easing: Easing.linear }), -1),
+    );
   }, [cycle, isMotionReduced]);
 
   const animatedStyle = useAnimatedStyle(() => {
@@ -39,5 +41,11 @@ export default function PulseRing({ phase, tone }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { position: 'absolute', width: 270, height: 270, borderWidth: 2, borderRadius: radius.pill },
+  ring: {
+    position: 'absolute',
+    width: 270,
+    height: 270,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+  },
 });

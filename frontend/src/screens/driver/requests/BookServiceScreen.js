@@ -86,7 +86,11 @@ export default function BookServiceScreen({ route }) {
       <Section title={t('service.locationTitle')}>
         <ServiceLocationFields control={form.control} device={device} />
       </Section>
-      <Notice icon="time" title={t('service.durationTitle')} message={t('service.durationMessage')} />
+      <Notice
+        icon="time"
+        title={t('service.durationTitle')}
+        message={t('service.durationMessage')}
+      />
       <DiscardGuard
         isDirty={form.formState.isDirty || uploader.uploads.length > 0}
         mutation={request}
