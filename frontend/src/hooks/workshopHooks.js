@@ -1,5 +1,5 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { listNearbyWorkshops } from '../services/workshopService';
+import { getWorkshopProfile, listNearbyWorkshops } from '../services/workshopService';
 import { queryKeys } from './queryKeys';
 
 // About 100 m, so that GPS jitter does not start a new query.
@@ -19,5 +19,12 @@ export function useNearbyWorkshops(position) {
     queryKey: [...queryKeys.workshops, 'nearby', centre],
     queryFn: centre ? () => listNearbyWorkshops(centre) : skipToken,
     placeholderData: keepPreviousData,
+  });
+}
+
+export function useWorkshopProfile(workshopId) {
+  return useQuery({
+    queryKey: [...queryKeys.workshops, workshopId],
+    queryFn: () => getWorkshopProfile(workshopId),
   });
 }

@@ -12,12 +12,13 @@ from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect
 
-from pannio.accounts.dependencies import DetachedUser
-from pannio.core.dependencies import AppRuntime, CurrentTime
+from pannio.accounts.dependencies import CurrentUser, DetachedUser
+from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession
 from pannio.core.errors import NotFoundError, ValidationFailedError
 from pannio.core.rate_limits import RateLimit, enforce_rate_limit
 from pannio.media.errors import translate_full_disk
-from pannio.media.models import Media
+from pannio.media.models import Media, MediaKind
+from pannio.media.queries import get_owned_media
 from pannio.media.schemas import MediaResponse
 from pannio.media.service import store_media
 from pannio.media.signing import SIGNED_URL_TTL, RequestMediaSigner
@@ -73,6 +74,15 @@ async def receive_media(request: Request, storage: Storage, owner_id: UUID, now:
                 return await asyncio.wrap_future(conversion)
     except ClientDisconnect as error:
         raise ValidationFailedError("client disconnected during the upload") from error
+
+
+@router.get("/media/{media_id}")
+def get_own_media(
+    media_id: UUID, user: CurrentUser, session: DatabaseSession, signer: RequestMediaSigner
+) -> MediaResponse:
+    """Sign one of the caller's uploads again, for a draft that has outlived its URLs."""
+    [media] = get_owned_media(session, [media_id], user.id, list(MediaKind))
+    return signer.sign_media(media)
 
 
 @router.get(

@@ -20,7 +20,7 @@ from pannio.media.videos import convert_video
 from pannio.providers.storage import Storage
 
 # Long enough for an application draft that waits for a missing document.
-UNATTACHED_MEDIA_TTL = timedelta(days=14)
+UNATTACHED_MEDIA_TTL = timedelta(days=30)
 MAX_FILE_NAME_LENGTH = 120
 HEADER_BYTES = 1024
 

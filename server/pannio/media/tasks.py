@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy.orm import Session
 
@@ -6,10 +6,7 @@ from pannio.core.due_rows import process_due_rows
 from pannio.core.runtime import PeriodicTask, Runtime
 from pannio.media.models import Media
 from pannio.media.queries import is_media_attached
-from pannio.media.service import delete_media
-
-# Repeating the check finds uploads that were detached later, such as a replaced avatar.
-ATTACHMENT_CHECK_INTERVAL = timedelta(days=30)
+from pannio.media.service import UNATTACHED_MEDIA_TTL, delete_media
 
 
 def delete_unattached_media(runtime: Runtime) -> None:
@@ -17,7 +14,8 @@ def delete_unattached_media(runtime: Runtime) -> None:
         # Only FOR UPDATE waits for a transaction that is inserting a reference to the row.
         session.refresh(media, with_for_update=True)
         if is_media_attached(session, media.id):
-            media.check_attachment_at = now + ATTACHMENT_CHECK_INTERVAL
+            # Repeating the check finds uploads that are detached later, such as a replaced avatar.
+            media.check_attachment_at = now + UNATTACHED_MEDIA_TTL
         else:
             delete_media(session, runtime.providers.storage, media)
 

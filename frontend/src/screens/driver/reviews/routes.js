@@ -1,1 +1,3 @@
-export const reviewRoutes = {};
+import RateJobScreen from './RateJobScreen';
+
+export const reviewRoutes = { RateJob: RateJobScreen };

@@ -1,1 +1,3 @@
-export const workshopProfileRoutes = {};
+import WorkshopProfileScreen from './WorkshopProfileScreen';
+
+export const workshopProfileRoutes = { WorkshopProfile: WorkshopProfileScreen };
