@@ -1,1 +1,3 @@
-export const chatRoutes = {};
+import ChatScreen from './ChatScreen';
+
+export const chatRoutes = { Chat: ChatScreen };
