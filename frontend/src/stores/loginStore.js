@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { create } from 'zustand';
 import { adapters } from '../adapters';
 import { restoreLanguage, setLanguage } from '../i18n';
@@ -58,6 +59,7 @@ export async function endLoginLocally() {
   useLoginStore.setState({ token: null, user: null });
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(USER_DATA_PREFIX)));
+  await Image.clearDiskCache();
 }
 
 /** Ends a login whose token the server has refused. */

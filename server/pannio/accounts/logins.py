@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from pannio.accounts.models import Login, Role, User
 from pannio.accounts.queries import lock_user
 from pannio.core.errors import UnauthenticatedError
+from pannio.core.events import publish_login_revocation
 from pannio.core.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
@@ -50,4 +51,5 @@ def lock_signed_in_user(session: Session, login: Login) -> User:
 
 def revoke_logins(session: Session, login_filter: ColumnElement[bool]) -> None:
     """Delete the matching logins with their push tokens, and close their sockets on commit."""
-    session.execute(delete(Login).where(login_filter))
+    login_ids = session.scalars(delete(Login).where(login_filter).returning(Login.id)).all()
+    publish_login_revocation(session, login_ids)

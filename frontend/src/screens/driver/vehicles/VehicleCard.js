@@ -1,13 +1,22 @@
 import LicencePlate from '../../../components/LicencePlate';
-import { AppText, Badge, Card, Column, Icon, Row } from '../../../components/ui';
+import { AppText, Badge, Card, Column, Icon, Notice, Row } from '../../../components/ui';
+import { useServiceRecords, useVehicleDocuments } from '../../../hooks/vehicleRecordHooks';
 import { useTranslation } from '../../../i18n';
 import { colors } from '../../../theme/tokens';
+import { formatDate } from '../../../utils/dateFormat';
 import { getVehicleName } from '../../../utils/jobLabels';
 import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
+import { getExpiryState } from './documentExpiry';
 
 export default function VehicleCard({ vehicle, onPress }) {
   const { t } = useTranslation();
+  const expiringDocument = useVehicleDocuments(vehicle.id).data?.find(
+    ({ expiresOn }) => getExpiryState(expiresOn) === 'expiring',
+  );
+  // Loaded with the list, so that a vehicle is readable offline without having been opened.
+  useServiceRecords(vehicle.id);
+
   return (
     <Card onPress={onPress}>
       <Row>
@@ -25,6 +34,16 @@ export default function VehicleCard({ vehicle, onPress }) {
         </Column>
         <Icon name="car-sport" size={64} color={colors.tintBorder} />
       </Row>
+      {expiringDocument && (
+        <Notice
+          tone="warning"
+          icon="time"
+          message={t('vehicleDocuments.expiringNotice', {
+            kind: t(`vehicleDocuments.kinds.${expiringDocument.kind}`),
+            date: formatDate(expiringDocument.expiresOn),
+          })}
+        />
+      )}
     </Card>
   );
 }

@@ -3,9 +3,10 @@ import { Button, DiscardGuard, ErrorNotice, Screen } from '../../../components/u
 import { useDeleteVehicle, useSaveVehicle, useVehicles } from '../../../hooks/vehicleHooks';
 import { useTranslation } from '../../../i18n';
 import { applyFieldErrors } from '../../../utils/forms';
+import { getVehicleName } from '../../../utils/jobLabels';
 import { formatInteger } from '../../../utils/numberFormat';
 import { parseWholeNumber } from '../../../utils/numberInput';
-import DeleteVehicleButton from './DeleteVehicleButton';
+import DeleteButton from './DeleteButton';
 import VehicleFields from './VehicleFields';
 
 const EMPTY_VALUES = { make: '', model: '', plate: '', year: '', mileageKm: '', isDefault: false };
@@ -61,7 +62,16 @@ export default function VehicleFormScreen({ navigation, route }) {
   return (
     <Screen title={vehicle ? t('vehicles.edit') : t('vehicles.add')} footer={footer}>
       <VehicleFields form={form} canBecomeDefault={hasVehicles && !vehicle?.isDefault} />
-      {vehicle && <DeleteVehicleButton vehicle={vehicle} mutation={deleteMutation} />}
+      {vehicle && (
+        <DeleteButton
+          label={t('vehicles.delete')}
+          title={t('vehicles.deleteTitle', { name: getVehicleName(vehicle) })}
+          message={t('vehicles.deleteMessage')}
+          successMessage={t('vehicles.deleted')}
+          mutation={deleteMutation}
+          onDeleted={navigation.popToTop}
+        />
+      )}
       <DiscardGuard
         isDirty={form.formState.isDirty && deleteMutation.isIdle}
         mutation={saveMutation}

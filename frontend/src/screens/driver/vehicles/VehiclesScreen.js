@@ -21,7 +21,7 @@ export default function VehiclesScreen({ navigation }) {
         renderItem={(vehicle) => (
           <VehicleCard
             vehicle={vehicle}
-            onPress={() => navigation.navigate('VehicleForm', { vehicle })}
+            onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
           />
         )}
         empty={

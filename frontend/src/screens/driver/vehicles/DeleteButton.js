@@ -1,19 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button, ConfirmSheet } from '../../../components/ui';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useTranslation } from '../../../i18n';
 import { showToast } from '../../../stores/toastStore';
-import { getVehicleName } from '../../../utils/jobLabels';
 
-export default function DeleteVehicleButton({ vehicle, mutation }) {
+/** Runs `mutation` after a confirmation with `title` and `message`. */
+export default function DeleteButton({
+  label,
+  title,
+  message,
+  successMessage,
+  mutation,
+  onDeleted,
+}) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirmation = useDisclosure();
 
   function handleDeleted() {
     confirmation.onClose();
-    showToast(t('vehicles.deleted'));
-    navigation.popToTop();
+    showToast(successMessage);
+    onDeleted();
   }
 
   return (
@@ -21,13 +26,13 @@ export default function DeleteVehicleButton({ vehicle, mutation }) {
       <Button
         variant="dangerText"
         icon="trash-outline"
-        label={t('vehicles.delete')}
+        label={label}
         onPress={confirmation.onOpen}
       />
       <ConfirmSheet
         {...confirmation}
-        title={t('vehicles.deleteTitle', { name: getVehicleName(vehicle) })}
-        message={t('vehicles.deleteMessage')}
+        title={title}
+        message={message}
         confirmLabel={t('common.delete')}
         mutation={mutation}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: handleDeleted })}
