@@ -1,7 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
+from pannio.accounts.schemas import EmailAddress
 from pannio.core.schemas import ApiModel
+from pannio.workshops.fields import Description, Phone, RadiusKm
 from pannio.workshops.models import MemberStatus, ServiceCategory, WorkshopStatus
 from pannio.workshops.schemas import WorkshopSummary
 
@@ -43,3 +45,34 @@ class MembershipResponse(ApiModel):
     # The next two are set only while the caller is a member of no workshop.
     invitations: list[ReceivedInvitation] = []
     former_workshop_name: str | None = None
+
+
+class WorkshopSettingsRequest(ApiModel):
+    """The fields that change without a review. An omitted field keeps its value."""
+
+    description: Description | None = None
+    phone: Phone = None
+    radius_km: RadiusKm | None = None
+
+
+class InvitationRequest(ApiModel):
+    email: EmailAddress
+
+
+class SentInvitation(ApiModel):
+    id: UUID
+    email: str
+    expires_at: datetime
+
+
+class TeamMember(OwnMember):
+    name: str
+    # Null for a colleague of an employee.
+    email: str | None
+    has_pending_application: bool
+    is_removable: bool
+
+
+class TeamResponse(ApiModel):
+    members: list[TeamMember]
+    invitations: list[SentInvitation]

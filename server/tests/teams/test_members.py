@@ -1,0 +1,118 @@
+from concurrent.futures import ThreadPoolExecutor
+
+from tests.support.jobs import create_booked_job, create_job_with_status
+from tests.support.notifications import list_notifications
+from tests.support.teams import create_invitation, get_membership, get_team, remove_member
+
+
+def list_member_values(client, field):
+    return [member[field] for member in get_team(client)["members"]]
+
+
+def test_owner_sees_each_approval_status(workshop_client, create_workshop):
+    statuses = ["pending", "rejected", "suspended"]
+    for status in statuses:
+        create_workshop(workshop_id=workshop_client.workshop_id, status=status)
+
+    assert list_member_values(workshop_client, "status") == ["approved", *statuses]
+
+
+def test_employee_sees_only_approved_colleagues(employee_client, create_workshop):
+    create_workshop(workshop_id=employee_client.workshop_id, status="rejected")
+
+    assert list_member_values(employee_client, "name") == ["Jonas Weber", "Piotr Nowak"]
+
+
+def test_employee_sees_only_their_own_address(employee_client):
+    assert list_member_values(employee_client, "email") == [None, employee_client.email]
+
+
+def test_employee_sees_no_invitations(employee_client, invitation_id):
+    assert get_team(employee_client)["invitations"] == []
+
+
+def test_removed_mechanic_leaves_the_team(workshop_client, employee_client):
+    remove_member(workshop_client, employee_client)
+
+    assert list_member_values(workshop_client, "name") == ["Jonas Weber"]
+
+
+def test_removed_mechanic_keeps_an_account_without_workshop(workshop_client, employee_client):
+    remove_member(workshop_client, employee_client)
+
+    membership = get_membership(employee_client)
+    assert membership["workshop"] is None
+    assert membership["formerWorkshopName"] == "Kfz-Service Spreetal"
+
+
+def test_removed_mechanic_is_told_by_email(
+    workshop_client, employee_client, run_periodic_tasks, mailer
+):
+    remove_member(workshop_client, employee_client)
+    run_periodic_tasks()
+
+    [email] = mailer.list_emails(employee_client.email)
+    assert "You keep your account." in email.text
+
+
+def test_removed_mechanic_loses_access_to_jobs(workshop_client, employee_client, driver_client):
+    job_id = create_booked_job(driver_client, workshop_client)
+
+    remove_member(workshop_client, employee_client)
+
+    assert employee_client.get(f"/jobs/{job_id}").status_code == 404
+
+
+def test_returning_mechanic_needs_a_new_approval(workshop_client, employee_client):
+    remove_member(workshop_client, employee_client)
+    invitation_id = create_invitation(workshop_client, employee_client.email)
+
+    employee_client.post(f"/invitations/{invitation_id}/accept")
+
+    assert get_membership(employee_client)["member"]["status"] == "pending"
+
+
+def test_assigned_mechanic_cannot_be_removed(workshop_client, employee_client, driver_client):
+    create_job_with_status(driver_client, employee_client, "en_route")
+
+    assert remove_member(workshop_client, employee_client).json()["code"] == "mechanic_assigned"
+
+
+def test_mechanic_can_be_removed_after_the_job(workshop_client, employee_client, driver_client):
+    create_job_with_status(driver_client, employee_client, "completed")
+
+    assert remove_member(workshop_client, employee_client).status_code == 204
+
+
+def test_removal_against_start_of_a_job_has_one_winner(
+    workshop_client, employee_client, driver_client
+):
+    job_id = create_booked_job(driver_client, workshop_client)
+    member_id = get_membership(employee_client)["member"]["id"]
+
+    with ThreadPoolExecutor() as executor:
+        removal = executor.submit(workshop_client.delete, f"/members/{member_id}")
+        start = executor.submit(employee_client.post, f"/jobs/{job_id}/start-driving")
+
+    assert removal.result().is_success != start.result().is_success
+
+
+def test_owner_is_told_when_a_mechanic_leaves(workshop_client, employee_client):
+    remove_member(employee_client, employee_client)
+
+    notification = list_notifications(workshop_client)[0]
+    assert notification["title"] == "A mechanic left your team"
+
+
+def test_owner_cannot_be_removed(workshop_client):
+    assert remove_member(workshop_client, workshop_client).status_code == 404
+
+
+def test_employee_cannot_remove_a_colleague(employee_client, create_workshop):
+    colleague_client = create_workshop(workshop_id=employee_client.workshop_id)
+
+    assert remove_member(employee_client, colleague_client).status_code == 404
+
+
+def test_another_workshop_cannot_remove_a_mechanic(employee_client, create_workshop):
+    assert remove_member(create_workshop(), employee_client).status_code == 404
