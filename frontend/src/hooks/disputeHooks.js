@@ -47,9 +47,8 @@ export function useAddDisputeStatement(jobId) {
   });
 }
 
-export function useResolveDispute(dispute, options) {
+export function useResolveDispute(dispute) {
   return useApiMutation({
-    ...options,
     mutationFn: (decision) => resolveDispute(dispute.id, decision),
     invalidatedKeys: [queryKeys.job(dispute.jobId), queryKeys.disputes],
   });

@@ -3,14 +3,8 @@ import { useTranslation } from '../../i18n';
 import { colors, spacing } from '../../theme/tokens';
 import { getAcceptedOffer } from '../../utils/acceptedOffer';
 import { formatCents } from '../../utils/numberFormat';
-import { AppText, Badge, Column, Row } from '../ui';
-
-const PAYMENT_BADGES = {
-  held: { tone: 'primary', icon: 'lock-closed' },
-  released: { tone: 'success', icon: 'checkmark' },
-  refunded: { tone: 'neutral', icon: 'arrow-undo' },
-  partially_refunded: { tone: 'warning', icon: 'arrow-undo' },
-};
+import { AppText, Column, Row } from '../ui';
+import PaymentBadge from './PaymentBadge';
 
 /** A `ListCard` row with a booked job's amount, its breakdown and the payment's status. */
 export default function JobPaymentRow({ job }) {
@@ -34,12 +28,7 @@ export default function JobPaymentRow({ job }) {
           </AppText>
         )}
       </Column>
-      <Badge
-        {...PAYMENT_BADGES[payment.status]}
-        label={t(`job.paymentStatuses.${payment.status}`, {
-          amount: formatCents(payment.refundedCents),
-        })}
-      />
+      <PaymentBadge status={payment.status} refundedCents={payment.refundedCents} />
     </Row>
   );
 }

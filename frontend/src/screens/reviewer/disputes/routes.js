@@ -1,1 +1,7 @@
-export const disputeReviewRoutes = {};
+import DisputeCaseScreen from './DisputeCaseScreen';
+import DisputeEvidenceScreen from './DisputeEvidenceScreen';
+
+export const disputeReviewRoutes = {
+  DisputeCase: DisputeCaseScreen,
+  DisputeEvidence: DisputeEvidenceScreen,
+};

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatMinutes } from '../../utils/numberFormat';
+import PriceBreakdown from '../PriceBreakdown';
+import { AppText, Badge, Column } from '../ui';
+import WorkshopIdentity from '../WorkshopIdentity';
+
+/** An offer's terms: workshop, arrival or slot, what it covers, and the price. */
+export default function OfferSummary({ offer }) {
+  const timing = offer.slotStart ? formatDayAndTime(offer.slotStart) : formatMinutes(offer.etaMin);
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      <WorkshopIdentity
+        workshop={offer.workshop}
+        distanceKm={offer.distanceKm}
+        right={<Badge label={timing} />}
+      />
+      {Boolean(offer.note) && <AppText isMuted>{offer.note}</AppText>}
+    </Column>
+  );
+  return <PriceBreakdown offer={offer} header={header} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

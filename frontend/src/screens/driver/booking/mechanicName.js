@@ -1,0 +1,3 @@
+export function getMechanicFirstName(job) {
+  return job.mechanicName.split(' ')[0];
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { adapters } from '../../../../adapters';
+import IconMarker from '../../../../components/map/IconMarker';
+import { IconButton } from '../../../../components/ui';
+import { useLatestPing } from '../../../../hooks/trackingHooks';
+import { useTranslation } from '../../../../i18n';
+import { radius, spacing } from '../../../../theme/tokens';
+
+const VEHICLE_SPAN_KM = 1.5;
+const VEHICLE_MARKER = <IconMarker icon="car-sport" tone="emergency" hasHalo />;
+const MECHANIC_MARKER = <IconMarker icon="build" hasHalo />;
+
+export default function TrackingMap({ job }) {
+  const { t } = useTranslation();
+  const latestPing = useLatestPing(job.id).data;
+  const ping = job.status === 'en_route' ? latestPing : null;
+  // The first position stays in view, so that the marker crosses a map that stands still.
+  const [firstPing, setFirstPing] = useState(null);
+  const [recentreCount, setRecentreCount] = useState(0);
+  if (ping && !firstPing) setFirstPing(ping);
+
+  function recentreMap() {
+    setFirstPing(ping);
+    setRecentreCount(recentreCount + 1);
+  }
+
+  function buildMarker(id, { lat, lng }, element) {
+    return { id, lat, lng, element, label: t(`tracking.markers.${id}`) };
+  }
+
+  const vehicleMarker = buildMarker('vehicle', job, VEHICLE_MARKER);
+  const mapProps = ping
+    ? {
+        fitTo: [job, ping, firstPing],
+        line: [ping, job],
+        markers: [
+          vehicleMarker,
+          { ...buildMarker('mechanic', ping, MECHANIC_MARKER), isGliding: true },
+        ],
+      }
+    : { centre: job, spanKm: VEHICLE_SPAN_KM, markers: [vehicleMarker] };
+
+  return (
+    <>
+      <adapters.MapView
+        isInteractive
+        bottomInset={radius.sheet}
+        recentreKey={recentreCount}
+        {...mapProps}
+      />
+      <IconButton
+        isFloating
+        icon="locate"
+        label={t('tracking.recentre')}
+        style={styles.recentre}
+        onPress={recentreMap}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recentre: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.md },
+});
