@@ -3,12 +3,9 @@ import { expect, test } from '../support/fixtures';
 import { buildFutureTime, sendOffer } from '../support/jobs';
 import { chooseFile, PHOTO_PATH } from '../support/media';
 import { createNearbyWorkshops } from '../support/nearbyWorkshops';
+import { getNewestJob } from '../support/requests';
 
 const LARGE_OFFER = { partsCents: 1_000_000, labourCents: 234_567 };
-
-async function getNewestJob(driver) {
-  return (await driver.api.get('/jobs')).items[0];
-}
 
 test('offers for a breakdown', async ({ createAccount, openApp, captureScreen, origin, t }) => {
   const driver = await createAccount('driver');
