@@ -33,8 +33,9 @@ def convert_photo(source: BinaryIO, output_directory: Path) -> MediaProperties:
 
 def decode_upright_photo(source: BinaryIO) -> Image.Image:
     try:
-        photo = Image.open(source, formats=PHOTO_FORMATS)
+        photo: Image.Image = Image.open(source, formats=PHOTO_FORMATS)
         check_pixel_count(photo.width, photo.height)
+        photo = convert_to_8_bit_channels(photo)
         photo.thumbnail((MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX), reducing_gap=1)
         photo.load()
         ImageOps.exif_transpose(photo, in_place=True)
@@ -42,4 +43,16 @@ def decode_upright_photo(source: BinaryIO) -> Image.Image:
         raise TooManyPixelsError(str(error)) from error
     except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
         raise FileTruncatedError(f"photo decoding raised {type(error).__name__}") from error
+    return photo
+
+
+def convert_to_8_bit_channels(photo: Image.Image) -> Image.Image:
+    """Convert the modes of scanners, which Pillow would clip to white or resize unfiltered."""
+    match photo.mode:
+        case "I;16":
+            return photo.point(lambda value: value / 256).convert("L")
+        case "1":
+            return photo.convert("L")
+        case "P":
+            return photo.convert("RGBA")
     return photo

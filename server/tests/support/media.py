@@ -67,3 +67,17 @@ def upload_pdf(client, colour="white", page_count=1):
 
 def upload_video(client, **options):
     return read_json(upload_file(client, build_video(**options), "video.mp4"))
+
+
+def get_upload_error_code(client, content, file_name="upload"):
+    return upload_file(client, content, file_name).json()["code"]
+
+
+def download_image(client, url):
+    return Image.open(BytesIO(client.get(url).content))
+
+
+def is_top_half_white(image):
+    """Return whether `image` is `build_two_tone_image` after a clockwise quarter turn."""
+    grey = image.convert("L")
+    return grey.getpixel((grey.width - 4, 4)) > 200 and grey.getpixel((4, grey.height - 4)) < 50
