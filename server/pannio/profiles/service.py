@@ -7,6 +7,7 @@ from pannio.accounts.models import User
 from pannio.media.models import MediaKind
 from pannio.media.queries import get_owned_media
 from pannio.media.signing import MediaSigner
+from pannio.media.variants import THUMBNAIL_VARIANT
 from pannio.profiles.models import Avatar
 from pannio.profiles.schemas import UpdateProfileRequest, UserResponse
 
@@ -19,7 +20,7 @@ def build_user_response(session: Session, user: User, signer: MediaSigner) -> Us
         email=user.email,
         name=user.name,
         language=user.language,
-        avatar_url=signer.build_url(avatar.media_id, "thumbnail") if avatar else None,
+        avatar_url=signer.build_url(avatar.media_id, THUMBNAIL_VARIANT) if avatar else None,
         has_password=user.password_hash is not None,
         created_at=user.created_at,
         deletion_requested_at=user.deletion_requested_at,
