@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import ColumnElement, and_, case, exists, func, select
 from sqlalchemy.orm import Session
 
 from pannio.core.pagination import Page, PageParams, fetch_page
+from pannio.disputes.models import Dispute
 from pannio.jobs.models import Job, JobStatus
 from pannio.payments.models import Payment, PaymentStatus
 from pannio.payouts.schemas import Payout, PayoutState, PayoutTotals
@@ -17,6 +18,9 @@ PAYOUT_STATE = case(
     (Job.status == JobStatus.DISPUTED, PayoutState.DISPUTED.value),
     else_=PayoutState.HELD.value,
 ).label("state")
+NEEDS_STATEMENT = exists().where(
+    Dispute.job_id == Job.id, Dispute.resolved_at.is_(None), Dispute.workshop_statement.is_(None)
+)
 
 
 def build_payout_filter(workshop_id: UUID) -> ColumnElement[bool]:
@@ -40,6 +44,7 @@ def list_payouts(
             PAYOUT_STATE,
             PAYOUT_CENTS.label("amount_cents"),
             Payment.refunded_cents,
+            NEEDS_STATEMENT.label("needs_statement"),
             Payment.created_at.label("booked_at"),
         )
         .join(Payment.job)

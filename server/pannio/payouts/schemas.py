@@ -23,6 +23,7 @@ class Payout(ApiModel):
     state: PayoutState
     amount_cents: int = Field(description="The price less `refundedCents`.")
     refunded_cents: int
+    needs_statement: bool = Field(description="An open dispute lacks the workshop's statement.")
     booked_at: datetime
 
 

@@ -1,3 +1,83 @@
+import PushPermissionNotice from '../../../components/PushPermissionNotice';
+import SectionedQueryList from '../../../components/SectionedQueryList';
+import { Column, Screen } from '../../../components/ui';
+import { useJobs } from '../../../hooks/jobHooks';
+import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
+import { useAppointments, useOpenRequests } from '../../../hooks/workshopJobHooks';
+import { useTranslation } from '../../../i18n';
+import { countDaysUntil } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/text';
+import ApprovalNotice from '../application/ApprovalNotice';
+import AppointmentRow from './AppointmentRow';
+import AvailabilityHeader from './AvailabilityHeader';
+import NoAppointmentsCard from './NoAppointmentsCard';
+import NoRequestsCard from './NoRequestsCard';
+import RequestCard from './RequestCard';
+import RunningJobCard from './RunningJobCard';
+import { useRequestAnnouncements } from './useRequestAnnouncements';
+
+const CLOCK_INTERVAL_MS = 30_000;
+const RUNNING_STATUSES = ['booked', 'en_route', 'in_progress'];
+
+function isRunningJob({ type, status }) {
+  return type === 'emergency' ? RUNNING_STATUSES.includes(status) : status === 'en_route';
+}
+
 export default function WorkshopHomeScreen() {
-  return null;
+  const { t } = useTranslation();
+  const activeJobs = useJobs('active');
+  const requests = useOpenRequests();
+  const appointments = useAppointments();
+  const nowMs = useServerTimeMs(CLOCK_INTERVAL_MS);
+  useRequestAnnouncements(requests.data);
+
+  function buildSections() {
+    const runningJobs = activeJobs.data?.filter(isRunningJob) ?? [];
+    // Saved data can be days old, so it is filtered again by the current time.
+    const openRequests = requests.data.filter(({ expiresAt }) => Date.parse(expiresAt) > nowMs);
+    const sections = [
+      {
+        key: 'running',
+        title: t('workshopJobs.home.running'),
+        items: runningJobs,
+        hasCards: true,
+        renderItem: (job) => <RunningJobCard job={job} />,
+      },
+      {
+        key: 'requests',
+        title: joinDetails(t('workshopJobs.home.requests'), openRequests.length),
+        items: openRequests,
+        hasCards: true,
+        renderItem: (request) => <RequestCard request={request} />,
+        empty: <NoRequestsCard />,
+      },
+      {
+        key: 'appointments',
+        title: t('workshopJobs.home.appointments'),
+        items: appointments.data.filter((job) => countDaysUntil(job.appointmentAt) >= 0),
+        renderItem: (job) => <AppointmentRow job={job} />,
+        empty: <NoAppointmentsCard />,
+      },
+    ];
+    return sections.filter(({ items, empty }) => items.length > 0 || empty);
+  }
+
+  const unloadedQuery = [requests, appointments].find((query) => !query.data);
+  const refetch = () =>
+    Promise.all([activeJobs, requests, appointments].map((query) => query.refetch()));
+
+  return (
+    <Screen header={<AvailabilityHeader />} isScrollable={false}>
+      <SectionedQueryList
+        query={{ ...(unloadedQuery ?? appointments), refetch }}
+        sections={unloadedQuery ? [] : buildSections()}
+        header={
+          <Column>
+            <ApprovalNotice />
+            <PushPermissionNotice />
+          </Column>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,13 @@
+import { acceptOffer, buildFutureTime, createServiceRequest, sendOffer } from './jobs';
+
+/** Books a service job whose slot is `days` from now. */
+export async function bookAppointment(driver, workshop, { days, category, ...offerOverrides }) {
+  const job = await createServiceRequest(driver, { category });
+  const slotStart = buildFutureTime(days);
+  return acceptOffer(driver, await sendOffer(workshop, job, { slotStart, ...offerOverrides }));
+}
+
+/** Opens the first request, appointment or payout whose row contains `text`. */
+export function openJobRow(page, text) {
+  return page.getByRole('button', { name: text }).first().click();
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { Badge, CountBadge, ListCard, ListRow, Row } from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
+import { formatTimeAgo } from '../../../utils/dateFormat';
+import { getCategoryIcon, getJobTitle, getVehicleName } from '../../../utils/jobLabels';
+import { formatKilometres } from '../../../utils/numberFormat';
+import { joinDetails } from '../../../utils/text';
+import { formatDateWindow } from '../jobs/dateLabels';
+import UrgentRequestCard from './UrgentRequestCard';
+
+/** One row per request. Only an emergency that still needs an offer gets the large card. */
+export default function RequestCard({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasOpenOffer } = request;
+  const isEmergency = request.type === 'emergency';
+  const openRequest = () => navigation.navigate('Job', { jobId: request.id });
+
+  if (isEmergency && !hasOpenOffer) {
+    return <UrgentRequestCard request={request} onPress={openRequest} />;
+  }
+  return (
+    <ListCard>
+      <ListRow
+        icon={getCategoryIcon(request.category)}
+        tone={isEmergency ? 'error' : 'primary'}
+        title={joinDetails(getJobTitle(request), formatKilometres(request.distanceKm))}
+        subtitle={joinDetails(
+          getVehicleName(request.vehicle),
+          isEmergency ? formatTimeAgo(request.createdAt) : formatDateWindow(request),
+        )}
+        right={
+          <Row gap="sm">
+            <CountBadge count={request.unreadMessageCount} />
+            <Badge
+              tone={hasOpenOffer ? 'warning' : 'primary'}
+              label={hasOpenOffer ? t('workshopJobs.offer.sent') : t('workshopJobs.home.new')}
+            />
+          </Row>
+        }
+        onPress={openRequest}
+      />
+    </ListCard>
+  );
+}

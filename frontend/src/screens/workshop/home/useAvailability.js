@@ -1,0 +1,18 @@
+import { useMembership } from '../../../hooks/membershipHooks';
+import { useSetAvailability } from '../../../hooks/workshopJobHooks';
+import { showToast } from '../../../stores/toastStore';
+import { getErrorMessage } from '../../../utils/errorMessages';
+
+function getAvailability({ workshop, member }) {
+  if (workshop?.status !== 'approved' || member?.status !== 'approved') return 'suspended';
+  return workshop.available ? 'available' : 'unavailable';
+}
+
+/** `availability` is "available", "unavailable" or "suspended", as the server last confirmed. */
+export function useAvailability() {
+  const membership = useMembership().data ?? {};
+  const mutation = useSetAvailability({
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  });
+  return { workshop: membership.workshop, availability: getAvailability(membership), mutation };
+}

@@ -1,0 +1,30 @@
+import { Badge, ScreenHeader } from '../../../../components/ui';
+import { useServerTimeMs } from '../../../../hooks/useServerTimeMs';
+import { useTranslation } from '../../../../i18n';
+import { formatTimeAgo, MINUTE_MS } from '../../../../utils/dateFormat';
+import { getJobTitle } from '../../../../utils/jobLabels';
+import { formatKilometres } from '../../../../utils/numberFormat';
+import { joinDetails } from '../../../../utils/text';
+
+const TYPE_BADGES = {
+  emergency: { tone: 'error', icon: 'warning' },
+  service: { tone: 'primary', icon: 'construct' },
+};
+
+export default function RequestHeader({ job }) {
+  const { t } = useTranslation();
+  const nowMs = useServerTimeMs(MINUTE_MS);
+  const distance = formatKilometres(job.distanceKm);
+  const title = getJobTitle(job);
+  const typeLabel = t(`jobTypes.${job.type}`);
+  return (
+    <ScreenHeader
+      title={title}
+      subtitle={joinDetails(
+        t('workshopJobs.request.distance', { distance }),
+        formatTimeAgo(job.createdAt, nowMs),
+      )}
+      right={typeLabel !== title && <Badge {...TYPE_BADGES[job.type]} label={typeLabel} />}
+    />
+  );
+}
