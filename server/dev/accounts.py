@@ -1,6 +1,6 @@
 """Creates ready-to-use accounts without the sign-up and approval flows."""
 
-from datetime import datetime
+from datetime import date, datetime, timedelta
 from functools import cache
 from typing import Literal
 from uuid import UUID, uuid4
@@ -9,17 +9,23 @@ from passlib.hash import bcrypt_sha256
 from pydantic import Field
 from sqlalchemy.orm import Session
 
+from dev.applications import create_application, decide_application, list_sample_documents
+from dev.documents import DocumentHolder
 from pannio.accounts.logins import create_login
 from pannio.accounts.models import Role, User
+from pannio.approvals.models import Application
+from pannio.approvals.schemas import BusinessDetails
+from pannio.approvals.submission import create_pending_workshop
 from pannio.core.i18n import Language
 from pannio.core.runtime import Runtime
 from pannio.core.schemas import ApiModel
+from pannio.postcodes.queries import resolve_postcode
+from pannio.providers.storage import Storage
 from pannio.vehicles.schemas import VehicleRequest
 from pannio.vehicles.service import create_vehicle
 from pannio.workshops.models import (
     MemberStatus,
     ServiceCategory,
-    Workshop,
     WorkshopMember,
     WorkshopStatus,
 )
@@ -45,12 +51,22 @@ class AccountOptions(ApiModel):
     # Joins this workshop as an employed mechanic, to whom `status` then applies.
     workshop_id: UUID | None = None
     workshop_name: str = "Kfz-Service Spreetal"
+    description: str = ""
+    phone: str | None = None
+    address: str = "Köpenicker Str. 40"
+    postcode: str = "10179"
     lat: float = 52.52
     lng: float = 13.405
     radius_km: int = 20
     services: list[ServiceCategory] = list(ServiceCategory)
     status: WorkshopStatus = WorkshopStatus.APPROVED
     available: bool = True
+    # When the application was submitted and, unless it is pending, decided.
+    submitted_hours_ago: float = 0
+    # The last day of an owner's insurance, or of an employee's qualification.
+    certificate_expires_on: date | None = None
+    # Draws this account's names and address on its documents, which is slower than the default.
+    has_named_documents: bool = False
 
 
 class AccountUser(ApiModel):
@@ -97,44 +113,44 @@ def create_account(runtime: Runtime, options: AccountOptions) -> Account:
         if role is Role.DRIVER and options.has_vehicle:
             account.vehicle_id = create_vehicle(session, user.id, DEFAULT_VEHICLE, now).id
         if role is Role.WORKSHOP_MEMBER and options.has_workshop:
-            account.workshop_id = create_membership(session, user, options, now).workshop_id
+            application = create_applicant(session, runtime.providers.storage, user, options, now)
+            account.workshop_id = application.workshop_id
+            account.application_id = application.id
     return account
+
+
+def create_applicant(
+    session: Session, storage: Storage, user: User, options: AccountOptions, now: datetime
+) -> Application:
+    """Make `user` an owner or an employee with `options.status`, and return their application."""
+    submitted_at = now - timedelta(hours=options.submitted_hours_ago)
+    member = create_membership(session, user, options, submitted_at)
+    workshop = member.workshop
+    holder = DocumentHolder()
+    if options.has_named_documents:
+        address = f"{workshop.address}, {workshop.postcode} {workshop.city}"
+        holder = DocumentHolder(workshop.name, user.name, address)
+    documents = list_sample_documents(member, holder, options.certificate_expires_on)
+    application = create_application(session, storage, member, documents)
+    if options.status is not WorkshopStatus.PENDING:
+        decide_application(session, application, options.status, submitted_at)
+    if member.is_owner:
+        workshop.available = options.available
+    return application
 
 
 def create_membership(
     session: Session, user: User, options: AccountOptions, now: datetime
 ) -> WorkshopMember:
-    # Suspending a workshop leaves its owner's own approval in place.
-    is_suspended_owner = options.workshop_id is None and options.status is WorkshopStatus.SUSPENDED
+    if options.workshop_id is None:
+        city = resolve_postcode(options.postcode).city
+        details = BusinessDetails.model_validate(
+            dict(options) | {"name": options.workshop_name, "city": city}
+        )
+        return create_pending_workshop(session, user.id, details, now)
     member = WorkshopMember(
-        workshop_id=options.workshop_id or create_workshop(session, user, options, now).id,
-        user_id=user.id,
-        status=MemberStatus.APPROVED if is_suspended_owner else MemberStatus(options.status),
-        created_at=now,
+        workshop_id=options.workshop_id, user=user, status=MemberStatus.PENDING, created_at=now
     )
     session.add(member)
-    return member
-
-
-def create_workshop(
-    session: Session, owner: User, options: AccountOptions, now: datetime
-) -> Workshop:
-    was_approved = options.status in {WorkshopStatus.APPROVED, WorkshopStatus.SUSPENDED}
-    workshop = Workshop(
-        owner_id=owner.id,
-        name=options.workshop_name,
-        address="Köpenicker Str. 40",
-        postcode="10179",
-        city="Berlin",
-        lat=options.lat,
-        lng=options.lng,
-        radius_km=options.radius_km,
-        services=[service.value for service in options.services],
-        status=options.status,
-        available=options.available,
-        approved_at=now if was_approved else None,
-        created_at=now,
-    )
-    session.add(workshop)
     session.flush()
-    return workshop
+    return member

@@ -103,7 +103,7 @@ class Decision(Entity):
     application_kind: Mapped[ApplicationKind | None]
     certificate_kind: Mapped[CertificateKind | None]
     reason_code: Mapped[RejectionReason | None]
-    reason: Mapped[str]
+    reason: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime]
 
     member: Mapped[WorkshopMember] = relationship()

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field, ValidationInfo, field_validator
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 from pydantic_core import PydanticKnownError
 
 from pannio.approvals.models import ApplicationKind
@@ -18,12 +18,6 @@ from pannio.workshops.fields import Description, Phone, RadiusKm
 from pannio.workshops.models import ServiceCategory
 
 MAX_CERTIFICATE_COUNT = 10
-# A change to any other field of a workshop needs no review.
-REVIEWED_FIELDS = ("name", "address", "postcode", "lat", "lng", "services")
-REQUIRED_FIELDS = {
-    ApplicationKind.INITIAL: (*REVIEWED_FIELDS, "radius_km"),
-    ApplicationKind.CHANGE: REVIEWED_FIELDS,
-}
 
 
 def sort_services(services: list[ServiceCategory]) -> list[ServiceCategory]:
@@ -49,8 +43,6 @@ class CertificateRequest(ApiModel):
 class ApplicationRequest(ApiModel):
     """`mechanic` reads only `certificates`. `change` ignores description, phone and radius."""
 
-    model_config = ConfigDict(validate_default=True)
-
     kind: ApplicationKind
     name: Annotated[SingleLineText, Field(min_length=1, max_length=80)] | None = None
     description: Description = ""
@@ -64,13 +56,6 @@ class ApplicationRequest(ApiModel):
     certificates: list[CertificateRequest] = Field(
         max_length=MAX_CERTIFICATE_COUNT, description="The full set, unchanged ones included."
     )
-
-    @field_validator(*REQUIRED_FIELDS[ApplicationKind.INITIAL])
-    @classmethod
-    def require_field_for_kind(cls, value: object, info: ValidationInfo) -> object:
-        if value is None and info.field_name in REQUIRED_FIELDS.get(info.data.get("kind", ""), ()):
-            raise PydanticKnownError("missing")
-        return value
 
 
 class RejectionRequest(ApiModel):

@@ -1,11 +1,11 @@
-"""The checks on a submission that depend on the date, the postcode or the chosen services."""
+"""The checks on a submission that depend on its kind, the date or the chosen services."""
 
 from collections.abc import Collection
 from datetime import date
 
 from pannio.approvals.errors import CertificatesMissingError
 from pannio.approvals.models import ApplicationKind
-from pannio.approvals.request_schemas import REVIEWED_FIELDS, ApplicationRequest, CertificateRequest
+from pannio.approvals.request_schemas import ApplicationRequest, CertificateRequest
 from pannio.approvals.requirements import (
     KINDS_WITH_REQUIRED_EXPIRY,
     list_accepted_kinds,
@@ -17,9 +17,26 @@ from pannio.postcodes.queries import resolve_postcode
 from pannio.workshops.certificate_models import CertificateKind
 from pannio.workshops.models import WorkshopMember
 
+# A change to any other field of a workshop needs no review.
+REVIEWED_FIELDS = ("name", "address", "postcode", "lat", "lng", "services")
+REQUIRED_FIELDS = {
+    ApplicationKind.INITIAL: {*REVIEWED_FIELDS, "radius_km"},
+    ApplicationKind.CHANGE: set(REVIEWED_FIELDS),
+    ApplicationKind.MECHANIC: set(),
+}
+
+
+def require_fields(request: ApplicationRequest) -> None:
+    values = request.model_dump(include=REQUIRED_FIELDS[request.kind])
+    if fields := {name: "required" for name, value in values.items() if value is None}:
+        raise ValidationFailedError(
+            f"kind={request.kind} requires fields={','.join(fields)}", fields=fields
+        )
+
 
 def resolve_details(request: ApplicationRequest, member: WorkshopMember | None) -> BusinessDetails:
     """Return the details to review. What `request.kind` cannot change keeps its live value."""
+    require_fields(request)
     values = request.model_dump(by_alias=False)
     if member and request.kind is not ApplicationKind.INITIAL:
         live_details = BusinessDetails.model_validate(member.workshop)
