@@ -14,10 +14,10 @@ import {
   createServiceRequest,
   sendOffer,
 } from '../support/jobs';
+import { LONG_WORKSHOP_NAME } from '../support/longValues';
 import { uploadPhoto } from '../support/media';
 import { bookAppointment, openJobRow } from '../support/workshopJobs';
 
-const LONG_NAME = 'Kraftfahrzeug-Meisterbetrieb Schwarzenberger & Söhne GmbH KG';
 const BREAKDOWN = { category: 'battery', description: 'It only clicks when I turn the key.' };
 
 test('workshop home and an emergency offer', async ({
@@ -88,10 +88,13 @@ test('service offer', async ({ createAccount, openApp, captureScreen, t }) => {
 });
 
 test('workshop home without requests', async ({ createAccount, openApp, captureScreen, t }) => {
-  const page = await openApp(await createAccount('workshop', { workshopName: LONG_NAME }), {
-    beforeLoad: (newPage) => stallRequests(newPage, '/requests'),
-  });
-  await expect(getVisibleText(page, LONG_NAME)).toBeVisible();
+  const page = await openApp(
+    await createAccount('workshop', { workshopName: LONG_WORKSHOP_NAME }),
+    {
+      beforeLoad: (newPage) => stallRequests(newPage, '/requests'),
+    },
+  );
+  await expect(getVisibleText(page, LONG_WORKSHOP_NAME)).toBeVisible();
   await captureScreen(page, 'workshop-home-loading');
 
   await failRequests(page, '/requests');

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Badge, CountBadge, ListCard, ListRow, Row } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatTimeAgo } from '../../../utils/dateFormat';
+import { formatDateWindow } from '../../../utils/dateLabels';
 import { getCategoryIcon, getJobTitle, getVehicleName } from '../../../utils/jobLabels';
 import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
-import { formatDateWindow } from '../jobs/dateLabels';
 import UrgentRequestCard from './UrgentRequestCard';
 
 /** One row per request. Only an emergency that still needs an offer gets the large card. */

@@ -4,11 +4,11 @@ import MediaGallery from '../../../components/media/MediaGallery';
 import { AppText, Badge, Card, Column, IconTile, Row } from '../../../components/ui';
 import { useMembership } from '../../../hooks/membershipHooks';
 import { useTranslation } from '../../../i18n';
+import { formatDateWindow } from '../../../utils/dateLabels';
 import { getVehicleName } from '../../../utils/jobLabels';
 import { getDisplayName } from '../../../utils/names';
 import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
-import { formatDateWindow } from './dateLabels';
 
 /** What the driver asked for. The server adds their name and plate once the job is booked. */
 export default function JobRequestCard({ job }) {

@@ -1,21 +1,74 @@
-import { EmptyState, PlaceholderScreen, Screen } from '../../../components/ui';
-import { useMembership } from '../../../hooks/membershipHooks';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import SectionedQueryList from '../../../components/SectionedQueryList';
+import {
+  Column,
+  EmptyState,
+  ErrorNotice,
+  HeroStatusBar,
+  Screen,
+  SegmentedControl,
+} from '../../../components/ui';
+import { usePayouts, usePayoutTotals } from '../../../hooks/payoutHooks';
 import { useTranslation } from '../../../i18n';
-import OwnerPayouts from './OwnerPayouts';
+import { spacing } from '../../../theme/tokens';
+import { formatWithPattern } from '../../../utils/dateFormat';
+import PayoutRow from './PayoutRow';
+import PayoutsHero from './PayoutsHero';
+
+const FILTERS = ['all', 'released', 'held', 'disputed'];
+
+function renderPayout(payout) {
+  return <PayoutRow payout={payout} />;
+}
+
+function groupByMonth(payouts) {
+  const sections = [];
+  for (const payout of payouts) {
+    const month = formatWithPattern(payout.bookedAt, 'MMMM YYYY');
+    if (sections.at(-1)?.key !== month) {
+      sections.push({ key: month, title: month, items: [], renderItem: renderPayout });
+    }
+    sections.at(-1).items.push(payout);
+  }
+  return sections;
+}
 
 export default function PayoutsScreen() {
   const { t } = useTranslation();
-  const membership = useMembership();
+  const [filter, setFilter] = useState('all');
+  const payouts = usePayouts(filter);
+  const totals = usePayoutTotals();
+  const refetch = () => Promise.all([payouts.refetch(), totals.refetch()]);
 
-  if (!membership.data) return <PlaceholderScreen title={t('tabs.payouts')} query={membership} />;
-  if (membership.data.member?.isOwner) return <OwnerPayouts />;
+  const header = (
+    <Column style={styles.header}>
+      <PayoutsHero totals={totals.data} />
+      {payouts.data && !totals.data && <ErrorNotice error={totals.error} />}
+      <SegmentedControl
+        options={FILTERS.map((value) => ({ value, label: t(`payouts.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </Column>
+  );
+
   return (
-    <Screen title={t('tabs.payouts')}>
-      <EmptyState
-        icon="lock-closed"
-        title={t('payouts.ownerOnlyTitle')}
-        message={t('payouts.ownerOnlyMessage')}
+    <Screen header={<HeroStatusBar />} isScrollable={false}>
+      <SectionedQueryList
+        query={{ ...payouts, refetch }}
+        sections={groupByMonth(payouts.data ?? [])}
+        header={header}
+        empty={
+          <EmptyState
+            icon="wallet"
+            title={t(`payouts.emptyTitles.${filter}`)}
+            message={t(`payouts.emptyMessages.${filter}`)}
+          />
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginVertical: spacing.sm } });

@@ -9,6 +9,7 @@ import { useTranslation } from '../../../../i18n';
 import { formatDay } from '../../../../utils/dateFormat';
 import { getJobTitle, getVehicleName } from '../../../../utils/jobLabels';
 import { joinDetails } from '../../../../utils/text';
+import JobReviewSection from '../../../driver/reviews/JobReviewSection';
 import ArrivedButton from '../driving/ArrivedButton';
 import JobRequestCard from '../JobRequestCard';
 import CancelJobButton from './CancelJobButton';
@@ -48,6 +49,7 @@ export default function BookedJob({ job, onRefresh }) {
       onRefresh={onRefresh}
     >
       {job.disputedAt ? <JobDisputeSection job={job} /> : <NextStepCard job={job} />}
+      <JobReviewSection job={job} />
       <JobRequestCard job={job} />
       {TRAVEL_STATUSES.includes(job.status) && <JobLocationCard job={job} />}
       <CompletionCard job={job} />

@@ -3,9 +3,9 @@ import { AppText } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { useCurrentUser } from '../../../../stores/loginStore';
 import { formatDayAndTime } from '../../../../utils/dateFormat';
+import { formatDeadline } from '../../../../utils/dateLabels';
 import { getDisplayName } from '../../../../utils/names';
 import { formatCents } from '../../../../utils/numberFormat';
-import { formatDeadline } from '../dateLabels';
 
 const STEP_TILES = {
   departure: { icon: 'flash' },

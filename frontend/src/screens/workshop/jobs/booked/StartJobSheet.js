@@ -1,6 +1,6 @@
 import { ConfirmSheet, ListCard, ListRow } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
-import { formatDeadline } from '../dateLabels';
+import { formatDeadline } from '../../../../utils/dateLabels';
 
 /** Asks before a start ahead of the appointment's day, and explains the location permission. */
 export default function StartJobSheet({ job, action, isEarly, ...sheetProps }) {

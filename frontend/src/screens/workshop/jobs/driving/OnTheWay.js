@@ -13,9 +13,9 @@ import {
 } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { radius, sizes } from '../../../../theme/tokens';
+import { formatDeadline } from '../../../../utils/dateLabels';
 import { getVehicleName } from '../../../../utils/jobLabels';
 import { formatCents } from '../../../../utils/numberFormat';
-import { formatDeadline } from '../dateLabels';
 import ArrivedButton from './ArrivedButton';
 import DriveMap from './DriveMap';
 import NavigateButton from './NavigateButton';

@@ -1,9 +1,13 @@
 import dayjs from 'dayjs';
-import { countDaysUntil, formatShortDate, formatTime } from '../../../utils/dateFormat';
+import { countDaysUntil, formatShortDate, formatTime } from './dateFormat';
 
-/** "12 Jan – 15 Jan" */
+/** "12 Jan", "12–15 Jan" or "30 Jan – 2 Feb" */
 export function formatDateWindow({ windowStart, windowEnd }) {
   if (dayjs(windowStart).isSame(windowEnd, 'day')) return formatShortDate(windowStart);
+  if (dayjs(windowStart).isSame(windowEnd, 'month')) {
+    const [startDay] = formatShortDate(windowStart).split(/\s/);
+    return `${startDay}–${formatShortDate(windowEnd)}`;
+  }
   return `${formatShortDate(windowStart)} – ${formatShortDate(windowEnd)}`;
 }
 
