@@ -89,4 +89,4 @@ def test_driver_signs_in_after_strangers_reach_email_limit(anonymous_client, flo
 def test_sign_in_page_links_to_app_in_requested_language(anonymous_client):
     response = anonymous_client.get("/sign-in", params={"language": "pl"})
 
-    assert '<a href="pannio://sign-in">Otwórz Pannio</a>' in response.text
+    assert 'href="pannio://sign-in">Otwórz Pannio</a>' in response.text

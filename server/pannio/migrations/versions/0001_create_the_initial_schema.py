@@ -57,6 +57,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("received", "done", name="deletionstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'done') = (due_at IS NULL)", name=op.f("ck_deletion_requests_due_at")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_due_at"),
+        "deletion_requests",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_table(
         "email_code_attempts",
         sa.Column("email_code_id", sa.Uuid(), nullable=False),
         sa.Column("client_hash", sa.Text(), nullable=False),
