@@ -14,9 +14,8 @@ import {
   createServiceRequest,
   sendOffer,
 } from '../support/jobs';
+import { LARGE_OFFER, LONG_WORKSHOP_NAME } from '../support/longValues';
 import { chooseFile, PHOTO_PATH, uploadFile, uploadPhoto, VIDEO_PATH } from '../support/media';
-
-const LONG_WORKSHOP_NAME = 'Kfz-Meisterbetrieb Schwarzenberger & Söhne Berlin-Tempelhof';
 
 test("driver's chat", async ({ createAccount, openApp, captureScreen, t }) => {
   const driver = await createAccount('driver');
@@ -58,7 +57,7 @@ test("workshop's chat", async ({ createAccount, openApp, captureScreen, t }) => 
   const slotStart = buildFutureTime(3);
   await sendOffer(workshop, job, { slotStart });
   const note = 'Discs, pads and callipers on both axles';
-  await sendOffer(workshop, job, { slotStart, partsCents: 1_228_567, note });
+  await sendOffer(workshop, job, { ...LARGE_OFFER, slotStart, note });
   await expect(getVisibleText(page, note)).toBeVisible();
   await captureScreen(page, 'chat-workshop-offers');
 

@@ -2,6 +2,7 @@ import { failRequests, getVisibleText, openTab, stallRequests } from '../support
 import { buildMessagesPath, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { createEmergency, createJobWithStatus } from '../support/jobs';
+import { LARGE_OFFER } from '../support/longValues';
 import { startWithPushPermission } from '../support/push';
 
 test("driver's inbox", async ({ createAccount, openApp, captureScreen, t }) => {
@@ -32,7 +33,7 @@ test("workshop's inbox", async ({ createAccount, openApp, captureScreen, t }) =>
   await expect(page.getByRole('progressbar').last()).toBeVisible();
   await captureScreen(page, 'inbox-loading');
 
-  await createJobWithStatus(driver, workshop, 'completed', { partsCents: 1_228_567 });
+  await createJobWithStatus(driver, workshop, 'completed', LARGE_OFFER);
   await workshop.api.post('/notifications/mark-read', {});
   const path = buildMessagesPath(await createEmergency(driver), workshop);
   await sendMessage(workshop, path, 'Where exactly are you?');

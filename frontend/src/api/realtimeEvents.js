@@ -6,10 +6,11 @@ const BATCH_DELAY_MS = 30;
 
 /** @param {import('./schema').RealtimeEvent} event */
 function listAffectedKeys({ type, jobId }) {
-  const jobKeys = jobId ? [queryKeys.job(jobId), queryKeys.chats(jobId), queryKeys.jobLists] : [];
+  const { job, chats, jobLists, disputes } = queryKeys;
+  const jobKeys = jobId ? [job(jobId), chats(jobId), jobLists, disputes] : [jobLists, disputes];
   if (type !== 'notification') return jobKeys;
-  const { notifications, membership, approvals, disputes, vehicles } = queryKeys;
-  return [...jobKeys, notifications, membership, approvals, disputes, vehicles];
+  const { notifications, membership, approvals, vehicles } = queryKeys;
+  return [...jobKeys, notifications, membership, approvals, vehicles];
 }
 
 function storePing(queryClient, ping) {

@@ -8,10 +8,12 @@ import { navigationTheme } from '../theme/libraryThemes';
 import { navigationRef, openPendingRoute } from './navigationRef';
 import ScreenStack from './ScreenStack';
 import SignedInNavigator from './SignedInNavigator';
+import { useWorkshopLinks } from './useWorkshopLinks';
 
 export default function RootNavigator() {
   const userId = useLoginStore((state) => state.user?.id ?? null);
   const restoreError = useLoginStore((state) => state.restoreError);
+  useWorkshopLinks();
 
   if (restoreError) return <ErrorState error={restoreError} onRetry={restoreLogin} />;
 

@@ -29,7 +29,7 @@ export default function ChatHeader({ job, workshop }) {
     <ScreenHeader
       title={getDisplayName(name)}
       subtitle={joinDetails(getJobTitle(job), getVehicleName(job.vehicle))}
-      right={!isOpenedFromJob && jobButton}
+      right={!isOpenedFromJob && role !== 'reviewer' && jobButton}
     />
   );
 }

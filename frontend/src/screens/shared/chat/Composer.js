@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.text,
+    outlineColor: colors.accent,
   },
   emptyInput: { height: sizes.touchTarget, paddingBottom: 0, textAlignVertical: 'top' },
   disabled: { opacity: opacity.disabled },

@@ -22,6 +22,24 @@ export default function OfferBubble({ offer, job }) {
     ? formatDayAndTime(offer.slotStart)
     : t('chat.offerEta', { duration: formatMinutes(offer.etaMin) });
 
+  if (!isOpen && status !== 'accepted') {
+    return (
+      <Card style={styles.card}>
+        <Row wrap gap="xs" justify="space-between">
+          <View>
+            <AppText variant="caption" isMuted>
+              {t('chat.offer')}
+            </AppText>
+            <AppText variant="heading" isMuted style={styles.voidAmount}>
+              {formatCents(offer.totalCents)}
+            </AppText>
+          </View>
+          <Badge tone="neutral" label={t(`chat.offerStatuses.${status}`)} />
+        </Row>
+      </Card>
+    );
+  }
+
   const header = (
     <Column gap="xs" style={styles.section}>
       <Row wrap gap="xs" justify="space-between">
@@ -29,10 +47,7 @@ export default function OfferBubble({ offer, job }) {
         {isOpen ? (
           <Badge label={timing} />
         ) : (
-          <Badge
-            tone={status === 'accepted' ? 'success' : 'neutral'}
-            label={t(`chat.offerStatuses.${status}`)}
-          />
+          <Badge tone="success" icon="checkmark" label={t('chat.offerStatuses.accepted')} />
         )}
       </Row>
       {!isOpen && Boolean(offer.slotStart) && <AppText variant="caption">{timing}</AppText>}
@@ -68,5 +83,6 @@ export default function OfferBubble({ offer, job }) {
 
 const styles = StyleSheet.create({
   card: { width: '86%', minWidth: 280 },
+  voidAmount: { textDecorationLine: 'line-through' },
   section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

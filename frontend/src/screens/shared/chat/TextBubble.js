@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  queued: { opacity: 0.78 },
+  queued: { opacity: 0.85 },
 });
