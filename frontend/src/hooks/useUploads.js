@@ -2,6 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { isTransientError } from '../api/ApiError';
+import { translateKey } from '../i18n';
+import { showToast } from '../stores/toastStore';
+import { getErrorMessage } from '../utils/errorMessages';
 import { uploadMedia } from '../services/mediaService';
 import { prepareFile } from '../utils/mediaFiles';
 
@@ -14,11 +17,13 @@ function buildFinishedUpload(media) {
 
 /**
  * Uploads the files of a `MediaSourceSheet`. An upload's `status` is "uploading", "failed" or
- * "done". It continues after the component unmounts, and `onUploaded` is still called.
+ * "done". It continues after the component unmounts: `onUploaded` is still called, or else a toast
+ * says why not.
  */
 export function useUploads({ initialMedia = [], onUploaded } = {}) {
   const [uploads, setUploads] = useState(() => initialMedia.map(buildFinishedUpload));
   const onUploadedRef = useRef(onUploaded);
+  const isMountedRef = useRef(true);
   const { mutateAsync: sendFile } = useMutation({
     mutationFn: uploadMedia,
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
@@ -26,6 +31,10 @@ export function useUploads({ initialMedia = [], onUploaded } = {}) {
 
   useEffect(() => {
     onUploadedRef.current = onUploaded;
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
   });
 
   function updateUpload(key, changes) {
@@ -46,6 +55,9 @@ export function useUploads({ initialMedia = [], onUploaded } = {}) {
     if (signal.aborted) return;
     updateUpload(upload.key, outcome);
     if (outcome.media) onUploadedRef.current?.(outcome.media, { ...upload, ...outcome });
+    if (outcome.error && onUploadedRef.current && !isMountedRef.current) {
+      showToast(translateKey('media.notSent', { reason: getErrorMessage(outcome.error) }), 'error');
+    }
   }
 
   function addFiles(files) {

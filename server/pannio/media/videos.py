@@ -66,7 +66,7 @@ def check_video_stream(container: InputContainer) -> None:
     stream = next(iter(container.streams.video), None)
     if stream is None or get_codec_name(stream) not in VIDEO_CODECS:
         raise FileUnsupportedError(f"expected a video stream in one of {sorted(VIDEO_CODECS)}")
-    check_pixel_count(stream.width, stream.height)
+    check_pixel_count(stream.codec_context.width, stream.codec_context.height)
 
 
 def add_output_streams(container: InputContainer, output: OutputContainer) -> dict[int, Stream]:

@@ -30,7 +30,7 @@ def test_video_is_measured(driver_client, codec, extension):
 def test_hevc_video_gets_codec_tag_that_ios_plays(driver_client):
     media = upload_video(driver_client, codec="hevc")
 
-    assert open_stored_video(driver_client, media).streams.video[0].codec_tag == "hvc1"
+    assert open_stored_video(driver_client, media).streams.video[0].codec_context.codec_tag == "hvc1"
 
 
 def test_video_loses_position(driver_client):

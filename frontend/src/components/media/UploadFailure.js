@@ -12,8 +12,10 @@ export default function UploadFailure({ error, hasRoomForReason, onRetry }) {
   const { t } = useTranslation();
   const isRejected = FILE_REJECTION_STATUSES.includes(error.status);
   const rejection = hasRoomForReason ? getErrorMessage(error) : t('media.rejected');
+  const label = isRejected ? rejection : t('media.failed');
   return (
     <Touchable
+      aria-label={label}
       aria-live="polite"
       style={[StyleSheet.absoluteFill, styles.overlay]}
       onPress={isRejected ? () => showToast(getErrorMessage(error), 'error') : onRetry}
@@ -26,7 +28,7 @@ export default function UploadFailure({ error, hasRoomForReason, onRetry }) {
         numberOfLines={hasRoomForReason ? undefined : 3}
         style={styles.label}
       >
-        {isRejected ? rejection : t('media.failed')}
+        {label}
       </AppText>
     </Touchable>
   );
