@@ -1,25 +1,19 @@
-import JobsScreen from '../screens/shared/jobs/JobsScreen';
+import { usePositionSharing } from '../hooks/positionSharingHooks';
+import InboxScreen from '../screens/shared/inbox/InboxScreen';
+import ProfileScreen from '../screens/shared/profile/ProfileScreen';
 import { applicationRoutes } from '../screens/workshop/application/routes';
-import WorkshopHomeScreen from '../screens/workshop/home/WorkshopHomeScreen';
 import { workshopJobRoutes } from '../screens/workshop/jobs/routes';
-import PayoutsScreen from '../screens/workshop/payouts/PayoutsScreen';
 import { settingsRoutes } from '../screens/workshop/settings/routes';
-import RoleTabs from './RoleTabs';
 import ScreenStack from './ScreenStack';
 import { sharedRoutes } from './sharedRoutes';
+import WorkshopTabs from './WorkshopTabs';
 
-const TABS = [
-  { name: 'Jobs', component: JobsScreen, titleKey: 'tabs.jobs', icon: 'calendar' },
-  { name: 'Payouts', component: PayoutsScreen, titleKey: 'tabs.payouts', icon: 'wallet' },
-  { name: 'Home', component: WorkshopHomeScreen, titleKey: 'tabs.home', icon: 'construct' },
-];
-
-function WorkshopTabs() {
-  return <RoleTabs tabs={TABS} />;
-}
-
+// The routes do not depend on the membership, so links and notification taps work while it loads.
 const ROUTES = {
   Tabs: WorkshopTabs,
+  // An applicant has no tabs, and opens these two on the stack.
+  Inbox: InboxScreen,
+  Profile: ProfileScreen,
   ...sharedRoutes,
   ...applicationRoutes,
   ...settingsRoutes,
@@ -27,5 +21,6 @@ const ROUTES = {
 };
 
 export default function WorkshopNavigator() {
+  usePositionSharing();
   return <ScreenStack routes={ROUTES} />;
 }

@@ -5,20 +5,19 @@ import secrets
 from datetime import datetime, timedelta
 from urllib.parse import urlencode
 
-import anyio
-import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from pannio.accounts.client_network import NETWORK_RATE_LIMIT
 from pannio.accounts.errors import MailUnavailableError
+from pannio.accounts.mail_delivery import deliver_email
 from pannio.accounts.models import EmailCode
 from pannio.accounts.schemas import EmailLinkRequest
 from pannio.core.i18n import Language, render_text
 from pannio.core.rate_limits import RateLimit, enforce_rate_limit
 from pannio.core.runtime import Runtime
 from pannio.core.settings import Settings
-from pannio.providers.mail import Email, MailDeliveryError
+from pannio.providers.mail import Email
 
 # Crockford's base 32, which gives a code 40 bits.
 CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
@@ -28,10 +27,6 @@ CODE_TTL = timedelta(minutes=15)
 EMAIL_RATE_LIMIT = RateLimit("send_email_code", max_hits=10, window=CODE_TTL)
 # Above this, a request succeeds without mail: each of the codes in the mailbox still signs in.
 MAX_VALID_CODES_PER_ADDRESS = 20
-
-# With its own limiter, a hanging mail server takes none of the threads that serve routes.
-mail_limiter = anyio.CapacityLimiter(20)
-logger = structlog.get_logger()
 
 
 def compute_keyed_hash(settings: Settings, value: str) -> str:
@@ -90,10 +85,7 @@ async def send_email_code(
         return
     email = build_sign_in_email(settings, request.email, code, request.language)
     try:
-        await anyio.to_thread.run_sync(
-            runtime.providers.mailer.send_email, email, limiter=mail_limiter
-        )
-    except MailDeliveryError as error:
-        logger.error("sign_in_email_failed", reason=str(error))
+        await deliver_email(runtime, email)
+    except MailUnavailableError:
         await runtime.database.run_transaction(delete_email_code, settings, request.email, code)
-        raise MailUnavailableError("the mail server did not accept the message") from error
+        raise

@@ -1,1 +1,4 @@
-export const settingsRoutes = {};
+import TeamScreen from './TeamScreen';
+import WorkshopSettingsScreen from './WorkshopSettingsScreen';
+
+export const settingsRoutes = { WorkshopSettings: WorkshopSettingsScreen, Team: TeamScreen };
