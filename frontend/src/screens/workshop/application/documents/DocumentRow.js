@@ -1,58 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import CertificateRow from '../../../../components/certificates/CertificateRow';
 import RejectionNotice from '../../../../components/certificates/RejectionNotice';
-import VerdictBadge from '../../../../components/certificates/VerdictBadge';
-import MediaThumbnail from '../../../../components/media/MediaThumbnail';
-import { Badge, Button, Column, ListRow, Notice } from '../../../../components/ui';
+import { Badge, Button, Column, Notice } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
-import { radius, spacing } from '../../../../theme/tokens';
-import { getCertificateTitle } from '../../../../utils/certificateLabels';
-import { formatDate } from '../../../../utils/dateFormat';
+import { spacing } from '../../../../theme/tokens';
+import { CERTIFICATE_ICONS, getCertificateTitle } from '../../../../utils/certificateLabels';
+
+function buildRowProps({ kind, media, fileName, verdict, isUnsent, isLost, isExpired }, t) {
+  const rowProps = {};
+  if (!media) rowProps.icon = CERTIFICATE_ICONS[kind];
+  if (isUnsent || verdict === 'rejected') rowProps.subtitle = fileName ?? media.fileName;
+  if (isExpired) return rowProps;
+  if (isUnsent) rowProps.right = !isLost && <Badge icon="checkmark" label={t('application.ready')} />;
+  if (verdict === 'pending') rowProps.right = <Badge tone="warning" label={t('approval.unchecked')} />;
+  return rowProps;
+}
 
 /** A document with its verdict and, where it needs one, the reason and the way to replace it. */
 export default function DocumentRow({ slot, isEditable }) {
   const { requirement, certificate, index, problem } = slot;
-  const { media, issuedOn, expiresOn, isUnsent, isExpired, isExpiringSoon } = certificate;
+  const { media, verdict, reasonCode, reason, isExpired, isExpiringSoon } = certificate;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const title = getCertificateTitle(certificate);
-  const isRejected = certificate.verdict === 'rejected';
+  const isRejected = verdict === 'rejected';
   const needsNewFile = isEditable && Boolean(problem || isRejected || isExpiringSoon);
-  const needsNewDates = isExpired || isExpiringSoon || certificate.reasonCode === 'expired';
+  const needsNewDates = isExpired || isExpiringSoon || reasonCode === 'expired';
 
-  function getSubtitle() {
-    if (isUnsent) return certificate.fileName;
-    if (isRejected) return media.fileName;
-    return expiresOn
-      ? t('certificates.validUntil', { date: formatDate(expiresOn) })
-      : t('certificates.issuedOn', { date: formatDate(issuedOn) });
+  function openForm(params) {
+    navigation.navigate('CertificateForm', { requirement, index, ...params });
   }
 
-  function openDocument() {
-    if (isEditable) navigation.navigate('CertificateForm', { requirement, index, media });
-    else navigation.navigate('MediaViewer', { media: [media], title });
+  function openViewer() {
+    navigation.navigate('MediaViewer', { media: [media], title: getCertificateTitle(certificate) });
   }
 
   return (
     <>
-      <ListRow
-        left={<MediaThumbnail media={media} kind="pdf" style={styles.thumbnail} />}
-        title={title}
-        subtitle={getSubtitle()}
-        right={
-          isUnsent && !isExpired ? (
-            !problem && <Badge icon="checkmark" label={t('application.ready')} />
-          ) : (
-            <VerdictBadge certificate={certificate} />
-          )
-        }
-        onPress={openDocument}
+      <CertificateRow
+        certificate={certificate}
+        {...buildRowProps(certificate, t)}
+        onPress={isEditable ? () => openForm({ media }) : openViewer}
       />
       {(isRejected || needsNewFile) && (
         <Column gap="sm" style={styles.actions}>
-          {isRejected && (
-            <RejectionNotice reasonCode={certificate.reasonCode} reason={certificate.reason} />
-          )}
+          {isRejected && <RejectionNotice reasonCode={reasonCode} reason={reason} />}
           {problem === 'lost' && <Notice tone="warning" message={t('application.uploadLost')} />}
           {needsNewFile && (
             <Button
@@ -60,9 +52,7 @@ export default function DocumentRow({ slot, isEditable }) {
               isCompact
               icon="cloud-upload-outline"
               label={t('application.replaceDocument')}
-              onPress={() =>
-                navigation.navigate('CertificateForm', { requirement, index, needsNewDates })
-              }
+              onPress={() => openForm({ needsNewDates })}
             />
           )}
         </Column>
@@ -72,6 +62,5 @@ export default function DocumentRow({ slot, isEditable }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 36, height: 46, marginHorizontal: spacing.xs, borderRadius: radius.small },
   actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

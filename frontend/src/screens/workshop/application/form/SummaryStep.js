@@ -18,11 +18,12 @@ export default function SummaryStep({ applicant, step }) {
   const isInitial = allowedKind === 'initial';
   const hasNewIdentity =
     workshop !== null && changedFields.some((name) => IDENTITY_FIELDS.includes(name));
+  const contactLines = isInitial ? [values.phone, values.description].filter(Boolean) : [];
   const rows = [
     {
       name: 'business',
       icon: 'business',
-      text: joinDetails(values.name, isInitial && values.phone),
+      text: [values.name, ...contactLines].join('\n'),
     },
     {
       name: 'address',
