@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import PriceBreakdown from '../../../components/PriceBreakdown';
-import { AppText, Badge, Button, Column, FooterNote, Row } from '../../../components/ui';
+import { AppText, Badge, Button, Card, Column, FooterNote, Row } from '../../../components/ui';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
