@@ -18,6 +18,16 @@ from pannio.postcodes.queries import resolve_postcode
 MAX_PLAUSIBLE_PIN_DISTANCE_KM = 5
 MAX_EARLIER_DECISIONS = 10
 ROUTINE_ACTIONS = [DecisionAction.CERTIFICATE_VERIFIED, DecisionAction.CERTIFICATE_REOPENED]
+FINAL_ACTIONS = [DecisionAction.APPLICATION_APPROVED, DecisionAction.APPLICATION_REJECTED]
+
+
+def find_final_decision(session: Session, application: Application) -> DecisionResponse | None:
+    decision = session.scalar(
+        select_decisions(application.workshop_id).where(
+            Decision.application_id == application.id, Decision.action.in_(FINAL_ACTIONS)
+        )
+    )
+    return DecisionResponse.model_validate(decision) if decision else None
 
 
 def list_earlier_decisions(session: Session, application: Application) -> list[DecisionResponse]:
@@ -42,6 +52,7 @@ def build_application_case(
     case = ApplicationCase(
         **dict(build_application_response(application, signer, now)),
         applicant_email=application.member.user.email,
+        decision=find_final_decision(session, application),
         workshop_status=application.member.workshop.status,
         postcode_centre=postcode_centre,
         pin_distance_km=pin_distance_km,

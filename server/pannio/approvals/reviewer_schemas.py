@@ -64,6 +64,7 @@ class DecisionResponse(ApiModel):
 
 class ApplicationCase(ApplicationResponse):
     applicant_email: str
+    decision: DecisionResponse | None
     workshop_status: WorkshopStatus
     postcode_centre: Postcode
     pin_distance_km: float

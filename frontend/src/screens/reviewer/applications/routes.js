@@ -1,1 +1,3 @@
-export const applicationReviewRoutes = {};
+import ApplicationCaseScreen from './ApplicationCaseScreen';
+
+export const applicationReviewRoutes = { ApplicationCase: ApplicationCaseScreen };

@@ -1,1 +1,3 @@
-export const workshopReviewRoutes = {};
+import WorkshopCaseScreen from './WorkshopCaseScreen';
+
+export const workshopReviewRoutes = { WorkshopCase: WorkshopCaseScreen };

@@ -1,0 +1,29 @@
+import DecisionRow from '../../../components/approvals/DecisionRow';
+import { AppText, Button, ListCard, QueryPlaceholder, Section } from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
+
+export default function DecisionLog({ query }) {
+  const { t } = useTranslation();
+  const decisions = query.data;
+  return (
+    <Section title={t('reviewer.decisionLog')}>
+      {!decisions && <QueryPlaceholder query={query} shape="row" />}
+      {decisions?.length === 0 && <AppText isMuted>{t('reviewer.noDecisions')}</AppText>}
+      {decisions?.length > 0 && (
+        <ListCard>
+          {decisions.map((decision) => (
+            <DecisionRow key={decision.id} decision={decision} />
+          ))}
+          {query.hasNextPage && (
+            <Button
+              variant="text"
+              label={t('common.showMore')}
+              isBusy={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

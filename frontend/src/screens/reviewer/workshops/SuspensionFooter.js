@@ -1,0 +1,57 @@
+import { useForm } from 'react-hook-form';
+import { Button, ConfirmSheet, FooterNote, FormField } from '../../../components/ui';
+import { useWorkshopAction } from '../../../hooks/approvalHooks';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useTranslation } from '../../../i18n';
+import { showToast } from '../../../stores/toastStore';
+import { reportConflict } from '../../../utils/conflicts';
+import { REQUIRED_TEXT } from '../../../utils/forms';
+
+const ACTION_OPTIONS = {
+  suspend: { buttonVariant: 'dangerSecondary', confirmVariant: 'danger', rules: REQUIRED_TEXT },
+  reinstate: { buttonVariant: 'primary', confirmVariant: 'primary' },
+};
+
+/** Suspends an approved workshop, or reinstates a suspended one. */
+export default function SuspensionFooter({ workshop }) {
+  const { t } = useTranslation();
+  const confirmation = useDisclosure();
+  const form = useForm({ defaultValues: { reason: '' } });
+  const action = workshop.status === 'suspended' ? 'reinstate' : 'suspend';
+  const isAllowed = workshop.allowedActions.includes(action);
+  const { buttonVariant, confirmVariant, rules } = ACTION_OPTIONS[action];
+  const label = t(`reviewer.actionLabels.${action}`);
+  const documents = workshop.missingKinds.map((kind) => t(`certificateKinds.${kind}`)).join(', ');
+
+  const mutation = useWorkshopAction(workshop.id, action, {
+    onSuccess: () => showToast(t(`reviewer.actionOutcomes.${action}`, { name: workshop.name })),
+    onError: reportConflict,
+  });
+
+  return (
+    <>
+      {!isAllowed && <FooterNote>{t('reviewer.renewalNeeded', { documents })}</FooterNote>}
+      <Button variant={buttonVariant} label={label} isDisabled={!isAllowed} onPress={confirmation.onOpen} />
+      <ConfirmSheet
+        {...confirmation}
+        variant={confirmVariant}
+        title={t(`reviewer.actionTitles.${action}`)}
+        message={t(`reviewer.actionMessages.${action}`)}
+        confirmLabel={label}
+        mutation={mutation}
+        onConfirm={form.handleSubmit(({ reason }) =>
+          mutation.mutate(reason, { onSuccess: confirmation.onClose }),
+        )}
+      >
+        <FormField
+          control={form.control}
+          name="reason"
+          rules={rules}
+          label={action === 'suspend' ? t('reviewer.reasonLabel') : t('reviewer.logNoteLabel')}
+          maxLength={500}
+          multiline
+        />
+      </ConfirmSheet>
+    </>
+  );
+}
