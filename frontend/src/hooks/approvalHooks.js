@@ -32,7 +32,8 @@ export function useApplicationQueue(filters) {
 
 /** Returns the number of pending applications by kind. It shares the queue's request. */
 export function useQueueCounts(filters) {
-  return usePagedQuery({ ...buildQueueQuery(filters), select: (data) => data.pages[0].counts }).data;
+  return usePagedQuery({ ...buildQueueQuery(filters), select: (data) => data.pages[0].counts })
+    .data;
 }
 
 export function useApplicationCase(applicationId) {

@@ -35,7 +35,9 @@ export default function DecisionRow({ decision }) {
       <Column gap="xxs" flex={1}>
         <AppText variant="bodyStrong">{t(`reviewer.decisions.${action}`)}</AppText>
         {subject !== '' && <AppText variant="caption">{subject}</AppText>}
-        {reason !== '' && <AppText variant="caption">{t('common.quoted', { text: reason })}</AppText>}
+        {reason !== '' && (
+          <AppText variant="caption">{t('common.quoted', { text: reason })}</AppText>
+        )}
         <AppText variant="caption" isMuted>
           {joinDetails(author, formatDayAndTime(decision.createdAt))}
         </AppText>

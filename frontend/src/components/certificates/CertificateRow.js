@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { colors, radius, sizes } from '../../theme/tokens';
+import { getCertificateTitle } from '../../utils/certificateLabels';
 import { formatDate } from '../../utils/dateFormat';
 import MediaThumbnail from '../media/MediaThumbnail';
 import { ListRow } from '../ui';
@@ -14,14 +15,14 @@ import VerdictBadge from './VerdictBadge';
  */
 export default function CertificateRow({ certificate, ...rowProps }) {
   const { t } = useTranslation();
-  const { kind, title, issuedOn, expiresOn, media } = certificate;
+  const { issuedOn, expiresOn, media } = certificate;
   const date = expiresOn
     ? t('certificates.validUntil', { date: formatDate(expiresOn) })
     : t('certificates.issuedOn', { date: formatDate(issuedOn) });
   return (
     <ListRow
       left={<MediaThumbnail media={media} style={styles.thumbnail} />}
-      title={kind === 'other' ? title : t(`certificateKinds.${kind}`)}
+      title={getCertificateTitle(certificate)}
       subtitle={date}
       right={<VerdictBadge certificate={certificate} />}
       {...rowProps}

@@ -20,7 +20,8 @@ export default function ApplicationCaseScreen({ route }) {
   const scrollRef = useRef(null);
   const caseQuery = useApplicationCase(applicationId);
   const application = caseQuery.data;
-  if (!application) return <PlaceholderScreen title={t('reviewer.application')} query={caseQuery} />;
+  if (!application)
+    return <PlaceholderScreen title={t('reviewer.application')} query={caseQuery} />;
 
   const isMechanic = application.kind === 'mechanic';
   const isDecidable = application.allowedActions.includes('reject');

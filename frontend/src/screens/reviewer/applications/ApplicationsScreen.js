@@ -39,7 +39,9 @@ export default function ApplicationsScreen({ navigation }) {
       search={search}
       onSearch={setSearch}
       query={queueQuery}
-      renderItem={(item) => <ApplicationCard application={item} onPress={() => openCase(item.id)} />}
+      renderItem={(item) => (
+        <ApplicationCard application={item} onPress={() => openCase(item.id)} />
+      )}
       empty={
         <EmptyState
           icon="checkmark-done"

@@ -53,7 +53,11 @@ export default function CertificateCheck({
           <Column gap="xs">
             <AppText variant="captionStrong">{statedDetails}</AppText>
             <AppText variant="caption" isMuted>
-              {t(`reviewer.checks.${kind}`, { name, applicantName, address: formatAddress(application) })}
+              {t(`reviewer.checks.${kind}`, {
+                name,
+                applicantName,
+                address: formatAddress(application),
+              })}
             </AppText>
           </Column>
           {certificate.verdict === 'rejected' && (
@@ -61,7 +65,7 @@ export default function CertificateCheck({
           )}
           {isCheckable && (
             <VerdictButtons
-              applicationId={application.id}
+              application={application}
               certificate={certificate}
               title={title}
               onChecked={onChecked}

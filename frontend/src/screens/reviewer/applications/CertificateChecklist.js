@@ -30,7 +30,10 @@ export default function CertificateChecklist({ application, scrollRef }) {
   function scrollToExpanded(certificateId, { layout }) {
     if (certificateId !== expandedId || !shouldScrollRef.current) return;
     shouldScrollRef.current = false;
-    scrollRef.current.scrollTo({ y: sectionOffsetRef.current + layout.y, animated: !isMotionReduced });
+    scrollRef.current.scrollTo({
+      y: sectionOffsetRef.current + layout.y,
+      animated: !isMotionReduced,
+    });
   }
 
   function recordSectionOffset(event) {

@@ -33,7 +33,9 @@ export default function ChangesCard({ application }) {
           <AppText variant="captionStrong" isMuted>
             {t('reviewer.newDocumentCount', { count: newCertificates.length })}
           </AppText>
-          <AppText variant="bodyStrong">{newCertificates.map(getCertificateTitle).join(', ')}</AppText>
+          <AppText variant="bodyStrong">
+            {newCertificates.map(getCertificateTitle).join(', ')}
+          </AppText>
         </View>
       )}
       {changedDetails.length === 0 && newCertificates.length === 0 && (

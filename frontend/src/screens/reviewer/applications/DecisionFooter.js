@@ -70,9 +70,12 @@ export default function DecisionFooter({ application, queueKind, shouldReturn = 
       <RejectionSheet
         {...rejectionSheet}
         title={t('reviewer.rejectTitle')}
-        message={kind === 'mechanic' ? t('reviewer.rejectMechanicMessage') : t('reviewer.rejectMessage')}
+        message={
+          kind === 'mechanic' ? t('reviewer.rejectMechanicMessage') : t('reviewer.rejectMessage')
+        }
         confirmLabel={t('reviewer.reject')}
         suggestion={application.certificates.find(({ verdict }) => verdict === 'rejected')}
+        applicationKind={kind}
         mutation={rejection}
       />
     </>

@@ -26,7 +26,9 @@ export default function DocumentPreview({ media, title }) {
         />
       </View>
       <Row gap="sm" style={styles.overlay}>
-        {pageCount > 1 && <Badge tone="brand" label={t('reviewer.pageCount', { count: pageCount })} />}
+        {pageCount > 1 && (
+          <Badge tone="brand" label={t('reviewer.pageCount', { count: pageCount })} />
+        )}
         <IconTile icon="expand" tone="brand" size={40} />
       </Row>
     </Touchable>

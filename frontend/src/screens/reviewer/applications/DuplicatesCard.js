@@ -29,7 +29,9 @@ export default function DuplicatesCard({ duplicates }) {
             t(`reviewer.statuses.${status}`),
           )}
           onPress={
-            status === 'closed' ? undefined : () => navigation.navigate('WorkshopCase', { workshopId })
+            status === 'closed'
+              ? undefined
+              : () => navigation.navigate('WorkshopCase', { workshopId })
           }
         />
       ))}

@@ -17,7 +17,7 @@ const REASON_RULES = {
 };
 
 /** Collects `{ reasonCode, reason }` for `mutation`, starting from `suggestion` if there is one. */
-export default function RejectionSheet({ suggestion, mutation, ...sheetProps }) {
+export default function RejectionSheet({ applicationKind, suggestion, mutation, ...sheetProps }) {
   const { t } = useTranslation();
   const form = useForm({
     values: { reasonCode: suggestion?.reasonCode ?? null, reason: suggestion?.reason ?? '' },
@@ -38,13 +38,19 @@ export default function RejectionSheet({ suggestion, mutation, ...sheetProps }) 
         name="reasonCode"
         rules={REASON_CODE_RULES}
         options={REASON_CODES.map((value) => ({ value, label: t(`rejectionReasons.${value}`) }))}
-        hint={hasPreset && t('reviewer.presetHint', { text: t(`rejectionExplanations.${reasonCode}`) })}
+        hint={
+          hasPreset && t('reviewer.presetHint', { text: t(`rejectionExplanations.${reasonCode}`) })
+        }
       />
       <FormField
         control={form.control}
         name="reason"
         rules={REASON_RULES}
-        label={t('reviewer.reasonLabel')}
+        label={
+          applicationKind === 'mechanic'
+            ? t('reviewer.mechanicReasonLabel')
+            : t('reviewer.reasonLabel')
+        }
         placeholder={hasPreset ? t('reviewer.optional') : undefined}
         maxLength={500}
         multiline

@@ -4,7 +4,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useTranslation } from '../../../i18n';
 import RejectionSheet from './RejectionSheet';
 
-export default function VerdictButtons({ applicationId, certificate, title, onChecked }) {
+export default function VerdictButtons({ application, certificate, title, onChecked }) {
   const { t } = useTranslation();
   const rejectionSheet = useDisclosure();
 
@@ -13,9 +13,9 @@ export default function VerdictButtons({ applicationId, certificate, title, onCh
     onChecked();
   }
 
-  const verification = useSetVerdict(applicationId, certificate.id, 'verify', finishCheck);
-  const rejection = useSetVerdict(applicationId, certificate.id, 'reject', finishCheck);
-  const reopening = useSetVerdict(applicationId, certificate.id, 'reopen', rejectionSheet.onClose);
+  const verification = useSetVerdict(application.id, certificate.id, 'verify', finishCheck);
+  const rejection = useSetVerdict(application.id, certificate.id, 'reject', finishCheck);
+  const reopening = useSetVerdict(application.id, certificate.id, 'reopen', rejectionSheet.onClose);
 
   if (certificate.verdict !== 'pending') {
     return (
@@ -60,6 +60,7 @@ export default function VerdictButtons({ applicationId, certificate, title, onCh
         title={t('reviewer.problemTitle')}
         message={title}
         confirmLabel={t('reviewer.markProblem')}
+        applicationKind={application.kind}
         mutation={rejection}
       />
     </>

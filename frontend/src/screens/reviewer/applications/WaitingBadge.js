@@ -13,7 +13,9 @@ export default function WaitingBadge({ since }) {
   const hours = Math.floor(minutes / 60);
 
   if (hours >= OVERDUE_AFTER_HOURS) {
-    return <Badge tone="error" label={t('reviewer.waitingDays', { days: Math.floor(hours / 24) })} />;
+    return (
+      <Badge tone="error" label={t('reviewer.waitingDays', { days: Math.floor(hours / 24) })} />
+    );
   }
   const duration = hours > 0 ? t('units.hours', { hours }) : t('units.minutes', { minutes });
   const tone = hours >= WARNING_AFTER_HOURS ? 'warning' : 'neutral';

@@ -23,11 +23,17 @@ export default function MemberDocuments({ member, children }) {
           icon="time"
           tone="warning"
           title={t('reviewer.openApplication')}
-          onPress={() => navigation.navigate('ApplicationCase', { applicationId, shouldReturn: true })}
+          onPress={() =>
+            navigation.navigate('ApplicationCase', { applicationId, shouldReturn: true })
+          }
         />
       )}
       {member.certificates.map((certificate) => (
-        <CertificateRow key={certificate.id} certificate={certificate} onPress={() => openDocument(certificate)} />
+        <CertificateRow
+          key={certificate.id}
+          certificate={certificate}
+          onPress={() => openDocument(certificate)}
+        />
       ))}
     </ListCard>
   );

@@ -31,7 +31,12 @@ export default function SuspensionFooter({ workshop }) {
   return (
     <>
       {!isAllowed && <FooterNote>{t('reviewer.renewalNeeded', { documents })}</FooterNote>}
-      <Button variant={buttonVariant} label={label} isDisabled={!isAllowed} onPress={confirmation.onOpen} />
+      <Button
+        variant={buttonVariant}
+        label={label}
+        isDisabled={!isAllowed}
+        onPress={confirmation.onOpen}
+      />
       <ConfirmSheet
         {...confirmation}
         variant={confirmVariant}

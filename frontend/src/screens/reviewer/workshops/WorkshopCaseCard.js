@@ -7,7 +7,12 @@ import { formatAddress } from '../../../utils/reviewLabels';
 export default function WorkshopCaseCard({ workshop, onPress }) {
   const { name, status, ratingAvg, ratingCount } = workshop;
   return (
-    <CaseCard left={<Avatar name={name} />} title={name} subtitle={formatAddress(workshop)} onPress={onPress}>
+    <CaseCard
+      left={<Avatar name={name} />}
+      title={name}
+      subtitle={formatAddress(workshop)}
+      onPress={onPress}
+    >
       <ApprovalStatusBadge status={status} />
       {ratingCount > 0 && (
         <Badge

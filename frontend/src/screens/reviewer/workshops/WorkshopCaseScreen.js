@@ -45,7 +45,10 @@ export default function WorkshopCaseScreen({ route }) {
       )}
       <ListCard>
         <KeyValueRow label={t('reviewer.fields.address')} value={formatAddress(workshop)} />
-        <KeyValueRow label={t('reviewer.fields.services')} value={formatServicesAndRadius(workshop)} />
+        <KeyValueRow
+          label={t('reviewer.fields.services')}
+          value={formatServicesAndRadius(workshop)}
+        />
       </ListCard>
       {(owner.certificates.length > 0 || owner.pendingApplicationId !== null) && (
         <Section title={t('reviewer.certificates')}>
@@ -53,7 +56,12 @@ export default function WorkshopCaseScreen({ route }) {
         </Section>
       )}
       <Section title={t('reviewer.owner')}>
-        <ContactCard name={owner.name} email={owner.email} phone={phone} description={description} />
+        <ContactCard
+          name={owner.name}
+          email={owner.email}
+          phone={phone}
+          description={description}
+        />
       </Section>
       {employees.length > 0 && (
         <Section title={t('reviewer.kindFilters.mechanic')}>

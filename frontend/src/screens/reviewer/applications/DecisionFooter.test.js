@@ -1,0 +1,94 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  CASE_PATH,
+  mockApplicationCase,
+  renderApplicationCase,
+} from '../../../../test/applicationCase';
+import { buildCertificate, buildDecision } from '../../../../test/builders/approvals';
+import { getRequestBodies, mockApi } from '../../../../test/mockApi';
+import { pressButton } from '../../../../test/renderScreen';
+import { useToastStore } from '../../../stores/toastStore';
+
+const APPROVABLE = { allowedActions: ['check_certificates', 'reject', 'approve'] };
+const APPROVED = { status: 'approved', nextApplicationId: 'application-2' };
+
+test('disables "Approve" while a document is unchecked', async () => {
+  await renderApplicationCase();
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeDisabled();
+});
+
+test('opens the next case of the filtered queue after an approval', async () => {
+  mockApi
+    .onPost(`${CASE_PATH}/approve`, undefined, { params: { nextKind: 'initial' } })
+    .reply(200, APPROVED);
+  const { onNavigate } = await renderApplicationCase(APPROVABLE, { queueKind: 'initial' });
+
+  await pressButton('Approve');
+
+  const expectedParams = { applicationId: 'application-2', queueKind: 'initial' };
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('ApplicationCase', expectedParams));
+});
+
+test('leads to reinstatement after the renewal of a suspended workshop', async () => {
+  mockApi.onPost(`${CASE_PATH}/approve`).reply(200, APPROVED);
+  const { onNavigate } = await renderApplicationCase({
+    ...APPROVABLE,
+    kind: 'change',
+    workshopStatus: 'suspended',
+  });
+
+  await pressButton('Approve');
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('WorkshopCase', { workshopId: 'workshop-1' }),
+  );
+});
+
+test('tells a reviewer who lost the race', async () => {
+  mockApi.onPost(`${CASE_PATH}/approve`).reply(409, { code: 'application_already_decided' });
+  await renderApplicationCase(APPROVABLE);
+  await screen.findByText('Pending');
+  mockApplicationCase({ status: 'approved', decision: buildDecision(), allowedActions: [] });
+
+  await pressButton('Approve');
+
+  await screen.findByText('Application approved');
+  expect(useToastStore.getState().toast.message).toMatch(/already been decided/);
+});
+
+async function confirmRejection() {
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1));
+}
+
+test('requires a reason for a rejection', async () => {
+  await renderApplicationCase();
+  await pressButton('Reject');
+
+  await confirmRejection();
+
+  expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+});
+
+test('requires a text for the reason "Other"', async () => {
+  await renderApplicationCase();
+  await pressButton('Reject');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
+
+  await confirmRejection();
+
+  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+});
+
+test('starts a rejection from the reason of the rejected document', async () => {
+  const rejection = { reasonCode: 'expired', reason: 'Ended in 2026.' };
+  mockApi.onPost(`${CASE_PATH}/reject`).reply(200, { ...APPROVED, status: 'rejected' });
+  await renderApplicationCase({
+    certificates: [buildCertificate({ verdict: 'rejected', ...rejection })],
+  });
+  await pressButton('Reject');
+
+  await confirmRejection();
+
+  await waitFor(() => expect(getRequestBodies('post', `${CASE_PATH}/reject`)).toEqual([rejection]));
+});
