@@ -32,6 +32,8 @@ module.exports = {
       monochromeImage: resolveAsset('adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
+    // expo-task-manager schedules persisted jobs, and does not declare their permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [

@@ -25,6 +25,8 @@ from pannio.periodic_tasks import PERIODIC_TASKS
 from pannio.providers.storage import DiskStorage
 from tests.support.client import AccountClient
 from tests.support.clock import ManualClock
+from tests.support.jobs import create_job, create_offer
+from tests.support.ledger import get_reconciled_balances
 
 
 @pytest.fixture(scope="session")
@@ -115,6 +117,17 @@ def run_periodic_tasks(runtime):
 
 
 @pytest.fixture
+def reconcile_ledgers(runtime, run_periodic_tasks):
+    """Return a function that runs the worker and returns the balances that both ledgers show."""
+
+    def deliver_and_reconcile():
+        run_periodic_tasks()
+        return get_reconciled_balances(runtime)
+
+    return deliver_and_reconcile
+
+
+@pytest.fixture
 def create_client(anonymous_client, runtime):
     """Return a factory of signed-in clients. Its keywords are the fields of `AccountOptions`."""
 
@@ -147,3 +160,14 @@ def workshop_client(create_workshop):
 @pytest.fixture
 def reviewer_client(create_client):
     return create_client(role="reviewer")
+
+
+@pytest.fixture
+def job_id(driver_client, workshop_client):
+    """An emergency request that `workshop_client` has received."""
+    return create_job(driver_client)
+
+
+@pytest.fixture
+def open_offer(workshop_client, job_id):
+    return create_offer(workshop_client, job_id)

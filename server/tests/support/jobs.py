@@ -80,3 +80,7 @@ def get_job(client, job_id):
 def get_offer_status(client, offer):
     statuses = {item["id"]: item["status"] for item in get_job(client, offer["jobId"])["offers"]}
     return statuses[offer["id"]]
+
+
+def list_request_ids(workshop_client):
+    return [request["id"] for request in read_json(workshop_client.get("/requests"))["items"]]

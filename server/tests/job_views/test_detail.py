@@ -1,0 +1,80 @@
+import pytest
+
+from tests.support.client import read_json
+from tests.support.jobs import (
+    accept_offer,
+    build_position,
+    create_booked_job,
+    create_job,
+    create_job_with_status,
+    create_offer,
+    get_job,
+)
+
+
+def get_private_fields(client, job_id):
+    job = get_job(client, job_id)
+    return [job["driverName"], job["vehicle"]["plate"], job["lat"], job["lng"]]
+
+
+@pytest.fixture
+def losing_client(create_workshop):
+    return create_workshop()
+
+
+@pytest.fixture
+def lost_job_id(driver_client, workshop_client, losing_client):
+    job_id = create_job(driver_client)
+    create_offer(losing_client, job_id, labourCents=9000)
+    read_json(accept_offer(driver_client, create_offer(workshop_client, job_id)))
+    return job_id
+
+
+def test_request_hides_name_plate_and_position(driver_client, workshop_client):
+    assert get_private_fields(workshop_client, create_job(driver_client)) == [None] * 4
+
+
+def test_request_shows_distance_in_whole_kilometres(driver_client, workshop_client):
+    job_id = create_job(driver_client, **build_position(2.4))
+
+    assert get_job(workshop_client, job_id)["distanceKm"] == 2
+
+
+def test_own_offer_reveals_no_exact_distance(driver_client, workshop_client):
+    assert create_offer(workshop_client, create_job(driver_client))["distanceKm"] is None
+
+
+def test_booked_workshop_sees_name_plate_and_position(driver_client, workshop_client):
+    job_id = create_booked_job(driver_client, workshop_client)
+
+    private_fields = get_private_fields(workshop_client, job_id)
+
+    assert private_fields == ["Lena Krüger", "B KM 2041", 52.52, 13.405]
+
+
+def test_workshop_loses_position_when_job_ends(driver_client, workshop_client):
+    job_id = create_job_with_status(driver_client, workshop_client, "completed")
+
+    assert get_job(workshop_client, job_id)["lat"] is None
+
+
+def test_losing_workshop_sees_no_private_field(losing_client, lost_job_id):
+    assert get_private_fields(losing_client, lost_job_id) == [None] * 4
+
+
+def test_losing_workshop_sees_only_its_own_price(losing_client, lost_job_id):
+    job = get_job(losing_client, lost_job_id)
+
+    assert ([offer["totalCents"] for offer in job["offers"]], job["payment"]) == ([13_000], None)
+
+
+def test_losing_workshop_has_no_allowed_action(losing_client, lost_job_id):
+    assert get_job(losing_client, lost_job_id)["allowedActions"] == []
+
+
+def test_job_stays_readable_after_its_vehicle_is_deleted(driver_client, workshop_client):
+    job_id = create_job_with_status(driver_client, workshop_client, "completed")
+
+    driver_client.delete(f"/vehicles/{driver_client.vehicle_id}").raise_for_status()
+
+    assert get_job(driver_client, job_id)["vehicle"]["model"] == "Golf"

@@ -1,0 +1,83 @@
+from datetime import datetime, timedelta
+
+import pytest
+
+from tests.support.client import read_json
+from tests.support.clock import START_TIME
+from tests.support.jobs import (
+    SERVICE_FIELDS,
+    create_booked_job,
+    create_job,
+    create_job_with_status,
+    list_request_ids,
+)
+
+
+def list_ids(client, path, **params):
+    return [item["id"] for item in read_json(client.get(path, params=params))["items"]]
+
+
+def test_jobs_are_split_into_active_and_past(driver_client, workshop_client):
+    past_job_id = create_job_with_status(driver_client, workshop_client, "completed")
+    active_job_id = create_booked_job(driver_client, workshop_client)
+
+    groups = [list_ids(driver_client, "/jobs", group=group) for group in ("active", "past")]
+
+    assert groups == [[active_job_id], [past_job_id]]
+
+
+def test_workshop_job_list_holds_only_booked_jobs(driver_client, workshop_client):
+    create_job(driver_client, **SERVICE_FIELDS)
+    booked_job_id = create_booked_job(driver_client, workshop_client)
+
+    assert list_ids(workshop_client, "/jobs") == [booked_job_id]
+
+
+def test_cursor_continues_with_older_jobs(driver_client):
+    job_ids = [create_job(driver_client, **SERVICE_FIELDS) for _ in range(3)]
+    cursor = read_json(driver_client.get("/jobs", params={"limit": 2}))["nextCursor"]
+
+    assert list_ids(driver_client, "/jobs", cursor=cursor) == [job_ids[0]]
+
+
+def test_malformed_cursor_is_refused(driver_client):
+    response = driver_client.get("/jobs", params={"cursor": "ä"})
+
+    assert response.json()["fields"] == {"cursor": "invalid"}
+
+
+def test_emergencies_are_listed_before_newer_service_requests(driver_client, workshop_client):
+    emergency_id = create_job(driver_client)
+    service_job_id = create_job(driver_client, **SERVICE_FIELDS)
+
+    assert list_request_ids(workshop_client) == [emergency_id, service_job_id]
+
+
+@pytest.mark.parametrize(
+    ("now", "start_of_today"),
+    [
+        pytest.param("2027-01-15T00:30+01:00", "2027-01-15T00:00+01:00", id="00:30 in Berlin"),
+        pytest.param("2027-03-28T12:00+02:00", "2027-03-28T00:00+01:00", id="summer time starts"),
+        pytest.param("2027-10-31T23:30+01:00", "2027-10-31T00:00+02:00", id="summer time ends"),
+    ],
+)
+def test_appointments_start_at_midnight_in_berlin(
+    create_driver, create_workshop, clock, now, start_of_today
+):
+    midnight = datetime.fromisoformat(start_of_today)
+    clock.now = midnight - timedelta(days=2)
+    driver_client, workshop_client = create_driver(), create_workshop()
+    create_booked_job(driver_client, workshop_client, midnight - timedelta(minutes=1))
+    todays_job_id = create_booked_job(driver_client, workshop_client, midnight)
+
+    clock.now = datetime.fromisoformat(now)
+
+    assert list_ids(workshop_client, "/appointments") == [todays_job_id]
+
+
+def test_unfinished_earlier_appointment_stays_in_jobs(driver_client, workshop_client, clock):
+    job_id = create_booked_job(driver_client, workshop_client, START_TIME + timedelta(days=1))
+
+    clock.advance_time(days=2)
+
+    assert list_ids(workshop_client, "/jobs", group="active") == [job_id]

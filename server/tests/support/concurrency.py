@@ -1,0 +1,47 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier, Event, Semaphore
+
+from dev.fakes.payments import FakePaymentService
+
+WAIT_TIMEOUT_SECONDS = 60
+PAUSED_CARD_TOKEN = "card_paused"
+
+
+def run_concurrently(*functions):
+    """Start `functions` at the same moment, each in its own thread, and return their results."""
+    barrier = Barrier(len(functions))
+
+    def wait_and_call(function):
+        barrier.wait(WAIT_TIMEOUT_SECONDS)
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(wait_and_call, functions))
+
+
+class PausablePaymentService(FakePaymentService):
+    """Blocks each authorisation of `PAUSED_CARD_TOKEN` until `resume_calls`."""
+
+    def __init__(self, engine):
+        super().__init__(engine)
+        self._paused_calls = Semaphore(0)
+        self._finished_calls = Semaphore(0)
+        self._resumed = Event()
+
+    def authorise(self, **arguments):
+        if arguments["card_token"] != PAUSED_CARD_TOKEN:
+            return super().authorise(**arguments)
+        self._paused_calls.release()
+        self._resumed.wait(WAIT_TIMEOUT_SECONDS)
+        provider_ref = super().authorise(**arguments)
+        self._finished_calls.release()
+        return provider_ref
+
+    def wait_for_paused_call(self):
+        assert self._paused_calls.acquire(timeout=WAIT_TIMEOUT_SECONDS)
+
+    def wait_for_finished_call(self):
+        assert self._finished_calls.acquire(timeout=WAIT_TIMEOUT_SECONDS)
+
+    def resume_calls(self):
+        self._resumed.set()
