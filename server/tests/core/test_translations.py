@@ -8,7 +8,9 @@ def find_variables(template):
 
 
 def test_every_text_has_all_languages():
-    incomplete_keys = [key for key, texts in load_translations().items() if set(texts) != set(Language)]
+    incomplete_keys = [
+        key for key, texts in load_translations().items() if set(texts) != set(Language)
+    ]
 
     assert incomplete_keys == []
 
