@@ -4,7 +4,8 @@ const i18next = require('eslint-plugin-i18next');
 const globals = require('globals');
 
 const JEST_FILES = ['**/*.test.js', 'frontend/test/**'];
-const TEXT_PROPS = '^(aria-label|placeholder|.*([Ll]abel|[Tt]itle|[Hh]int|[Mm]essage|[Nn]ote))$';
+const TEXT_PROPS =
+  '^(?!enterKeyHint)(aria-label|placeholder|.*([Ll]abel|[Tt]itle|[Hh]int|[Mm]essage|[Nn]ote))$';
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'server', '**/test-results', '**/*.d.ts']),

@@ -12,7 +12,7 @@ from dev.fakes.payments import LedgerEntry
 from pannio.core.dependencies import AppRuntime
 from pannio.core.pagination import Page
 from pannio.core.schemas import ApiModel
-from pannio.periodic_tasks import PERIODIC_TASKS
+from pannio.periodic_tasks import run_all_tasks
 from pannio.providers.mail import Email
 from pannio.providers.push import PushMessage
 
@@ -57,8 +57,7 @@ def list_payments(
 @router.post("/clock", status_code=204)
 def advance_clock(body: ClockRequest, fakes: Fakes, runtime: AppRuntime) -> None:
     fakes.clock.advance_time(body.advance_seconds)
-    for task in PERIODIC_TASKS:
-        task.function(runtime)
+    run_all_tasks(runtime)
 
 
 @router.delete("/clock", status_code=204)

@@ -2,7 +2,7 @@ from pannio.accounts import tasks as accounts_tasks
 from pannio.approvals import tasks as approvals_tasks
 from pannio.booking import tasks as booking_tasks
 from pannio.core.rate_limits import delete_expired_rate_limit_counters
-from pannio.core.runtime import PeriodicTask
+from pannio.core.runtime import PeriodicTask, Runtime
 from pannio.disputes import tasks as disputes_tasks
 from pannio.media import tasks as media_tasks
 from pannio.notifications import tasks as notifications_tasks
@@ -27,3 +27,8 @@ PERIODIC_TASKS = [
     *payments_tasks.PERIODIC_TASKS,
     *notifications_tasks.PERIODIC_TASKS,
 ]
+
+
+def run_all_tasks(runtime: Runtime) -> None:
+    for task in PERIODIC_TASKS:
+        task.function(runtime)

@@ -21,7 +21,7 @@ from pannio.api import create_unconfigured_app
 from pannio.core.database import Database, parse_database_url
 from pannio.core.models import Base
 from pannio.core.runtime import Providers, Runtime
-from pannio.periodic_tasks import PERIODIC_TASKS
+from pannio.periodic_tasks import run_all_tasks
 from pannio.providers.storage import DiskStorage
 from tests.support.client import AccountClient
 from tests.support.clock import ManualClock
@@ -109,11 +109,7 @@ def anonymous_client(app, runtime):
 
 @pytest.fixture
 def run_periodic_tasks(runtime):
-    def run_all_tasks():
-        for task in PERIODIC_TASKS:
-            task.function(runtime)
-
-    return run_all_tasks
+    return partial(run_all_tasks, runtime)
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../i18n';
 import { colors, spacing } from '../theme/tokens';
+import { getDisplayName } from '../utils/names';
 import { formatInteger, formatKilometres, formatRating } from '../utils/numberFormat';
 import { joinDetails } from '../utils/text';
 import { AppText, Avatar, Icon, Row, Touchable } from './ui';
@@ -9,6 +10,7 @@ import { AppText, Avatar, Icon, Row, Touchable } from './ui';
 export default function WorkshopIdentity({ workshop, distanceKm = null, right, style, onPress }) {
   const { t } = useTranslation();
   const Container = onPress ? Touchable : View;
+  const name = getDisplayName(workshop.name);
   const isRated = workshop.ratingCount > 0;
   const rating = isRated
     ? `${formatRating(workshop.ratingAvg)} (${formatInteger(workshop.ratingCount)})`
@@ -17,11 +19,11 @@ export default function WorkshopIdentity({ workshop, distanceKm = null, right, s
   return (
     <Row wrap gap="sm" style={style}>
       <Container style={styles.identity} onPress={onPress}>
-        <Avatar name={workshop.name} />
+        <Avatar name={name} />
         <View style={styles.shrink}>
           <Row gap="xs">
             <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrink}>
-              {workshop.name}
+              {name}
             </AppText>
             <Icon name="shield-checkmark" size={15} color={colors.successFill} />
           </Row>

@@ -74,4 +74,11 @@ def test_timeline_lists_every_status_in_order(driver_client, workshop_client):
 
     statuses = [entry["status"] for entry in get_job(driver_client, job_id)["timeline"]]
 
-    assert statuses == ["requested", "booked", "en_route", "in_progress", "completed_pending", "completed"]
+    assert statuses == [
+        "requested",
+        "booked",
+        "en_route",
+        "in_progress",
+        "completed_pending",
+        "completed",
+    ]

@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 
 from pannio.booking.requests import REQUEST_RATE_LIMIT
-from tests.support.client import read_json
 from tests.support.clock import START_TIME
 from tests.support.jobs import SERVICE_FIELDS, create_job, get_job, request_job
 from tests.support.media import upload_photo
@@ -51,7 +50,10 @@ def test_postcode_marks_position_as_approximate(driver_client):
         ({"windowStart": None}, {"windowStart": "required"}),
         ({"windowEnd": "2027-01-20T10:00:00"}, {"windowEnd": "invalid"}),
         ({"windowEnd": "2027-01-01T10:00:00Z"}, {"windowEnd": "before_start"}),
-        ({"windowEnd": (START_TIME + timedelta(days=181)).isoformat()}, {"windowEnd": "too_far_ahead"}),
+        (
+            {"windowEnd": (START_TIME + timedelta(days=181)).isoformat()},
+            {"windowEnd": "too_far_ahead"},
+        ),
         ({"lat": None}, {"postcode": "required"}),
         ({"description": "x" * 1001}, {"description": "too_long"}),
     ],

@@ -49,7 +49,9 @@ def test_two_offers_accepted_at_once_hold_one_amount(
     assert reconcile_ledgers() == [Balance(held=10_000)]
 
 
-def test_offer_accepted_twice_at_once_holds_one_amount(driver_client, open_offer, reconcile_ledgers):
+def test_offer_accepted_twice_at_once_holds_one_amount(
+    driver_client, open_offer, reconcile_ledgers
+):
     run_concurrently(*[partial(accept_offer, driver_client, open_offer)] * 2)
 
     assert reconcile_ledgers() == [Balance(held=10_000)]
@@ -120,10 +122,12 @@ def test_worker_timeout_during_authorisation_leaves_no_hold(
 
 
 @pytest.fixture
-def timed_out_response(executor, settings, driver_client, open_offer):
+def timed_out_response(executor, payment_service, settings, driver_client, open_offer):
     with pytest.MonkeyPatch.context() as patch:
         patch.setattr(settings, "payment_timeout_seconds", 0.2)
-        return accept_offer(driver_client, open_offer, PAUSED_CARD_TOKEN)
+        response = accept_offer(driver_client, open_offer, PAUSED_CARD_TOKEN)
+    payment_service.wait_for_paused_call()
+    return response
 
 
 def test_slow_provider_causes_timeout_error(timed_out_response):
@@ -141,7 +145,6 @@ def test_late_success_is_voided_after_another_offer_is_booked(
     read_json(accept_offer(driver_client, second_offer))
 
     payment_service.resume_calls()
-    payment_service.wait_for_finished_call()
 
     assert reconcile_ledgers() == [Balance(held=14_000)]
 

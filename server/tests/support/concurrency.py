@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier, Event, Semaphore
+from queue import Queue
+from threading import Barrier, Event
 
 from dev.fakes.payments import FakePaymentService
 
@@ -24,24 +25,23 @@ class PausablePaymentService(FakePaymentService):
 
     def __init__(self, engine):
         super().__init__(engine)
-        self._paused_calls = Semaphore(0)
-        self._finished_calls = Semaphore(0)
+        self._paused_calls = Queue()
         self._resumed = Event()
 
     def authorise(self, **arguments):
         if arguments["card_token"] != PAUSED_CARD_TOKEN:
             return super().authorise(**arguments)
-        self._paused_calls.release()
-        self._resumed.wait(WAIT_TIMEOUT_SECONDS)
-        provider_ref = super().authorise(**arguments)
-        self._finished_calls.release()
-        return provider_ref
+        self._paused_calls.put(arguments)
+        try:
+            self._resumed.wait(WAIT_TIMEOUT_SECONDS)
+            return super().authorise(**arguments)
+        finally:
+            self._paused_calls.task_done()
 
     def wait_for_paused_call(self):
-        assert self._paused_calls.acquire(timeout=WAIT_TIMEOUT_SECONDS)
-
-    def wait_for_finished_call(self):
-        assert self._finished_calls.acquire(timeout=WAIT_TIMEOUT_SECONDS)
+        self._paused_calls.get(timeout=WAIT_TIMEOUT_SECONDS)
 
     def resume_calls(self):
+        """Let the paused calls succeed, and wait until they have."""
         self._resumed.set()
+        self._paused_calls.join()

@@ -51,7 +51,8 @@ def accept_offer(driver_client, offer, card_token=APPROVED_CARD_TOKEN):
 
 def create_booked_job(driver_client, workshop_client, slot_start=None):
     """Return the id of a booked emergency, or of a service job if `slot_start` is given."""
-    job_id = create_job(driver_client, **(SERVICE_FIELDS if slot_start else {}))
+    job_fields = SERVICE_FIELDS | {"windowEnd": slot_start.isoformat()} if slot_start else {}
+    job_id = create_job(driver_client, **job_fields)
     offer = create_offer(workshop_client, job_id, slot_start=slot_start)
     read_json(accept_offer(driver_client, offer))
     return job_id
