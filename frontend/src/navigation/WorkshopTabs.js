@@ -1,3 +1,4 @@
+import JobPrefetcher from '../components/JobPrefetcher';
 import { PlaceholderScreen } from '../components/ui';
 import { useApproval } from '../hooks/applicationHooks';
 import { useMembership } from '../hooks/membershipHooks';
@@ -40,5 +41,10 @@ export default function WorkshopTabs() {
     return <PlaceholderScreen title={t('workshopSettings.section')} query={membershipQuery} />;
   }
   if (!hasPassedApproval(membership)) return <ApplicationStatusScreen />;
-  return <RoleTabs tabs={membership.member.isOwner ? OWNER_TABS : EMPLOYEE_TABS} />;
+  return (
+    <>
+      <RoleTabs tabs={membership.member.isOwner ? OWNER_TABS : EMPLOYEE_TABS} />
+      <JobPrefetcher />
+    </>
+  );
 }

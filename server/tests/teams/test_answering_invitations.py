@@ -75,6 +75,14 @@ def test_expired_invitation_cannot_be_accepted(invitee_client, invitation_id, cl
     assert accept_invitation(invitee_client, invitation_id).status_code == 404
 
 
+def test_invitation_of_a_closed_workshop_cannot_be_accepted(
+    workshop_client, invitee_client, invitation_id
+):
+    workshop_client.post("/me/deletion-request").raise_for_status()
+
+    assert accept_invitation(invitee_client, invitation_id).status_code == 404
+
+
 def test_member_of_another_workshop_cannot_accept(workshop_client, create_workshop):
     other_owner_client = create_workshop()
     invitation_id = create_invitation(workshop_client, other_owner_client.email)

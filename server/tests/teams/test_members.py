@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from tests.support.client import read_json
 from tests.support.jobs import create_booked_job, create_job_with_status
 from tests.support.notifications import list_notifications
 from tests.support.teams import create_invitation, get_membership, get_team, remove_member
@@ -15,6 +16,15 @@ def test_owner_sees_each_approval_status(workshop_client, create_workshop):
         create_workshop(workshop_id=workshop_client.workshop_id, status=status)
 
     assert list_member_values(workshop_client, "status") == ["approved", *statuses]
+
+
+def test_owner_sees_who_waits_for_a_reviewer(
+    workshop_client, create_workshop, invitee_client, invitation_id
+):
+    create_workshop(workshop_id=workshop_client.workshop_id, status="pending")
+    invitee_client.post(f"/invitations/{invitation_id}/accept")
+
+    assert list_member_values(workshop_client, "hasPendingApplication") == [False, True, False]
 
 
 def test_employee_sees_only_approved_colleagues(employee_client, create_workshop):
@@ -61,6 +71,16 @@ def test_removed_mechanic_loses_access_to_jobs(workshop_client, employee_client,
     remove_member(workshop_client, employee_client)
 
     assert employee_client.get(f"/jobs/{job_id}").status_code == 404
+
+
+def test_application_of_a_removed_mechanic_leaves_the_queue(
+    workshop_client, create_workshop, reviewer_client
+):
+    applicant_client = create_workshop(workshop_id=workshop_client.workshop_id, status="pending")
+
+    remove_member(workshop_client, applicant_client)
+
+    assert read_json(reviewer_client.get("/applications"))["items"] == []
 
 
 def test_returning_mechanic_needs_a_new_approval(workshop_client, employee_client):
