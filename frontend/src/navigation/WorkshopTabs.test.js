@@ -43,7 +43,7 @@ test.each([
   mockAccount();
   const { onNavigate } = await renderTabs();
 
-  await pressButton(/^Profile/);
+  await pressButton(/Profile/);
 
   expect(onNavigate).toHaveBeenCalledWith('Profile', undefined);
 });

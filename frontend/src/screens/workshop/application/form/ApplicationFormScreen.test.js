@@ -33,7 +33,7 @@ async function openAddressStep() {
 }
 
 async function changeName(name) {
-  await pressButton(/^Business Kfz/);
+  await pressButton(/Kfz-Service Spreetal/);
   await fillField('Business name', name);
   await pressButton('Done');
   await screen.findByText(new RegExp(name));
@@ -87,7 +87,7 @@ test('submits the position that was tapped on the map', async () => {
   const position = { lat: 52.51, lng: 13.42 };
   mockApplicant();
   await renderForm();
-  await pressButton(/^Address/);
+  await pressButton(/Address/);
   await fireEvent(await screen.findByTestId('map'), 'press', position);
   await pressButton('Done');
 
@@ -106,7 +106,7 @@ test('disables a change that changes nothing', async () => {
 test('asks for the document that an added service requires', async () => {
   mockApplicant();
   await renderForm();
-  await pressButton(/^Services/);
+  await pressButton(/Services/);
 
   await fireEvent.press(await screen.findByRole('checkbox', { name: 'Brakes' }));
   await pressButton('Done');
