@@ -4,26 +4,34 @@ import { colors, spacing } from '../theme/tokens';
 import { getDisplayName } from '../utils/names';
 import { formatInteger, formatKilometres, formatRating } from '../utils/numberFormat';
 import { joinDetails } from '../utils/text';
-import { AppText, Avatar, Icon, Row, Touchable } from './ui';
+import { AppText, Avatar, Icon, IconTile, Row, Touchable } from './ui';
 
 /** A workshop's avatar, name, rating and distance. `right` sits outside the pressable area. */
 export default function WorkshopIdentity({ workshop, distanceKm = null, right, style, onPress }) {
   const { t } = useTranslation();
   const Container = onPress ? Touchable : View;
-  const name = getDisplayName(workshop.name);
   const isRated = workshop.ratingCount > 0;
   const rating = isRated
     ? `${formatRating(workshop.ratingAvg)} (${formatInteger(workshop.ratingCount)})`
     : t('jobs.newWorkshop');
 
+  if (!workshop.name) {
+    return (
+      <Row style={style}>
+        <IconTile icon="business" tone="neutral" />
+        <AppText isMuted>{getDisplayName(workshop.name)}</AppText>
+      </Row>
+    );
+  }
+
   return (
     <Row wrap gap="sm" style={style}>
       <Container style={styles.identity} onPress={onPress}>
-        <Avatar name={name} />
+        <Avatar name={workshop.name} />
         <View style={styles.shrink}>
           <Row gap="xs">
             <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrink}>
-              {name}
+              {workshop.name}
             </AppText>
             <Icon name="shield-checkmark" size={15} color={colors.successFill} />
           </Row>

@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   selectedDisc: { backgroundColor: colors.primary },
   badge: { position: 'absolute', top: -6, left: 14 },
-  label: { fontSize: 11, letterSpacing: -0.2 },
+  label: { flexShrink: 0, fontSize: 11, letterSpacing: -0.2 },
 });

@@ -36,6 +36,7 @@ export function getJobTitle({ type, category }) {
   return category === 'other' ? translateKey(`jobTypes.${type}`) : getCategoryLabel(category);
 }
 
+/** The vehicle of a deleted account has no make. */
 export function getVehicleName({ make, model }) {
-  return `${make} ${model}`;
+  return make ? `${make} ${model}` : translateKey('vehicles.vehicle');
 }

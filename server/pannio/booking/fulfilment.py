@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from pannio.booking.errors import DeletionPendingError
 from pannio.booking.offering import require_approved_workshop
 from pannio.booking.schemas import MarkDoneRequest
 from pannio.core.errors import ValidationFailedError
@@ -41,6 +42,8 @@ def start_work(session: Session, job: Job, member: WorkshopMember, now: datetime
 
 def assign_mechanic(session: Session, job: Job, member: WorkshopMember, now: datetime) -> None:
     require_approved_workshop(session, member.workshop_id, now)
+    if member.user.deletion_requested_at:
+        raise DeletionPendingError(f"user_id={member.user_id} has requested deletion")
     job.mechanic_id = member.user_id
 
 

@@ -42,7 +42,8 @@ def build_job_detail(
         offers=[build_offer_response(offer, access.actor, now) for offer in offers],
         is_lost=access.is_lost,
     )
-    if access.member:
+    # Anonymisation empties the name and erases the position.
+    if access.member and job.driver.name:
         detail.distance_km = compute_rounded_distance_km(job, access.member.workshop)
     if access.is_lost and job.workshop_id:
         # A losing workshop does not learn how its competitor's job went.

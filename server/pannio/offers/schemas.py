@@ -40,6 +40,7 @@ class OfferResponse(ApiModel):
 def build_offer_response(offer: Offer, viewer: Actor, now: datetime) -> OfferResponse:
     response = OfferResponse.model_validate(offer)
     response.status = offer.get_effective_status(now)
-    if viewer is Actor.DRIVER:
+    # Anonymisation empties the name and erases the position.
+    if viewer is Actor.DRIVER and offer.workshop.name:
         response.distance_km = round(compute_distance_km(offer.job, offer.workshop), 1)
     return response

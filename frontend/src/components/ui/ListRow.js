@@ -23,6 +23,7 @@ export default function ListRow({
   ...containerProps
 }) {
   const Container = containerProps.onPress ? Touchable : View;
+  const hasChevron = containerProps.onPress && !right && !containerProps.role;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
@@ -37,9 +38,7 @@ export default function ListRow({
         </View>
         {right}
       </Row>
-      {containerProps.onPress && !right && (
-        <Icon name="chevron-forward" size={18} color={colors.textMuted} />
-      )}
+      {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
     </Container>
   );
 }
