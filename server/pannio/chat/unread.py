@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, false, func, select
 from sqlalchemy.orm import Session
 
 from pannio.chat.models import Message
-from pannio.jobs.models import Actor
+from pannio.jobs.models import Actor, Job, JobStatus
 
 
 def build_unread_filter(reader: Actor) -> ColumnElement[bool]:
@@ -20,9 +20,12 @@ def count_unread_messages(
 ) -> dict[UUID, int]:
     """Return unread counts by job, for `reader_workshop_id` or, if it is None, for the driver."""
     reader = Actor.WORKSHOP if reader_workshop_id else Actor.DRIVER
+    # After the request ends, a job's screen leads only to the booked workshop's chat.
+    is_reachable = (Job.status == JobStatus.REQUESTED) | (Job.workshop_id == Message.workshop_id)
     statement = (
         select(Message.job_id, func.count())
-        .where(Message.job_id.in_(job_ids), build_unread_filter(reader))
+        .join(Job)
+        .where(Message.job_id.in_(job_ids), build_unread_filter(reader), is_reachable)
         .group_by(Message.job_id)
     )
     if reader_workshop_id:

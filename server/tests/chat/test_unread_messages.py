@@ -1,6 +1,8 @@
 import pytest
 
 from tests.support.chat import create_message, list_chats, mark_chat_read
+from tests.support.client import read_json
+from tests.support.jobs import accept_offer, create_offer
 from tests.support.notifications import get_unread_count, list_notification_kinds, register_device
 from tests.support.sockets import drain_events
 
@@ -27,6 +29,16 @@ def test_chats_are_ordered_by_their_last_message(
 
 def test_own_message_does_not_count_as_unread(workshop_client, job_id, question):
     assert list_unread_counts(workshop_client, job_id) == [0]
+
+
+def test_job_list_counts_unread_questions(driver_client, question):
+    assert read_json(driver_client.get("/jobs"))["items"][0]["unreadMessageCount"] == 1
+
+
+def test_job_list_stops_counting_a_losing_chat(driver_client, competitor_client, job_id, question):
+    read_json(accept_offer(driver_client, create_offer(competitor_client, job_id)))
+
+    assert read_json(driver_client.get("/jobs"))["items"][0]["unreadMessageCount"] == 0
 
 
 def test_mark_read_clears_only_that_chat(
