@@ -29,10 +29,10 @@ export async function registerDevice(account) {
   return deviceToken;
 }
 
-export async function waitForPush(deviceToken, kind) {
+export async function waitForPush(deviceToken, title) {
   async function findPush() {
     const { items } = await anonymousApi.get(`/dev/pushes?deviceToken=${deviceToken}`);
-    return items.find((push) => push.data.kind === kind);
+    return items.find((push) => push.title === title);
   }
   await expect.poll(findPush, { intervals: [250] }).toBeDefined();
   return findPush();

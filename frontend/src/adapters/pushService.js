@@ -63,7 +63,7 @@ export const pushService = {
       const { identifier, content } = response.notification.request;
       // The last response is replayed until it is cleared, and the listener can report it too.
       Notifications.clearLastNotificationResponse();
-      if (!content.data || identifier === lastOpenedId) return;
+      if (!content.data?.kind || identifier === lastOpenedId) return;
       lastOpenedId = identifier;
       handler(content.data);
     }

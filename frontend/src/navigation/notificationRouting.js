@@ -10,7 +10,7 @@ export function getNotificationRoute(notification, role) {
   if (kind === 'chat_message') return ['Chat', { jobId, workshopId }];
   if (jobId) return [role === 'reviewer' ? 'DisputeCase' : 'Job', { jobId }];
   if (vehicleId) return ['Vehicle', { vehicleId }];
-  if (role === 'workshop_member') return [kind?.startsWith('team_') ? 'Team' : 'ApplicationStatus'];
+  if (role === 'workshop_member') return [kind.startsWith('team_') ? 'Team' : 'ApplicationStatus'];
   if (role === 'reviewer' && applicationId) return ['ApplicationCase', { applicationId }];
   if (role === 'reviewer' && workshopId) return ['WorkshopCase', { workshopId }];
   return null;

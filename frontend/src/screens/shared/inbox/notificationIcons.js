@@ -8,7 +8,7 @@ const ICON_RULES = [
   [/_(accepted|marked_done|confirmed)$/, 'checkmark-circle', 'success'],
   [/_(released|refunded)$/, 'wallet', 'success'],
   [/_(overdue|expiring)$/, 'time', 'warning'],
-  [/_(cancelled|expired|not_chosen)$/, 'close-circle', 'neutral'],
+  [/_(cancelled|expired|not_chosen|closed|ended)$/, 'close-circle', 'neutral'],
   [/_submitted$/, 'document-text', 'primary'],
   [/_on_the_way$/, 'navigate', 'primary'],
   [/_(arrived|started)$/, 'construct', 'primary'],
