@@ -1,0 +1,26 @@
+import pytest
+
+from tests.support.privacy import create_marketplace, request_deletion
+
+
+@pytest.fixture
+def marketplace(create_client):
+    return create_marketplace(create_client)
+
+
+@pytest.fixture
+def delete_account(run_periodic_tasks):
+    def request_and_process_deletion(client):
+        request_deletion(client)
+        run_periodic_tasks()
+
+    return request_and_process_deletion
+
+
+@pytest.fixture
+def run_worker_after(clock, run_periodic_tasks):
+    def advance_and_run_tasks(**duration):
+        clock.advance_time(**duration)
+        run_periodic_tasks()
+
+    return advance_and_run_tasks
