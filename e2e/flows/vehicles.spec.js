@@ -21,7 +21,11 @@ test('a new vehicle appears in the list with its plate normalised', async ({
   await expect(getVisibleText(page, /TÖL AB 12E/)).toBeVisible();
 });
 
-test('an uploaded document appears with its expiry state', async ({ createAccount, openApp, t }) => {
+test('an uploaded document appears with its expiry state', async ({
+  createAccount,
+  openApp,
+  t,
+}) => {
   const page = await openApp(await createAccount('driver'));
   await openDefaultVehicle(page, t);
   await pressButton(page, 'Add document');

@@ -35,7 +35,9 @@ test('driver profile and deletion', async ({ createAccount, openApp, captureScre
 
 test('workshop profile with a photo', async ({ createAccount, openApp, captureScreen, t }) => {
   const name = 'Maximilian Wojciechowski-Oberhausen';
-  const page = await openApp(await createAccount('workshop', { name, workshopName: LONG_WORKSHOP_NAME }));
+  const page = await openApp(
+    await createAccount('workshop', { name, workshopName: LONG_WORKSHOP_NAME }),
+  );
   await openProfile(page, t);
   await pressButton(page, t('profile.changePhoto'));
   await chooseFile(page, t, PHOTO_PATH);
@@ -55,8 +57,17 @@ for (const [deletedRole, remainingRole] of [
   ['driver', 'workshop'],
   ['workshop', 'driver'],
 ]) {
-  test(`job of a deleted ${deletedRole}`, async ({ createAccount, openApp, advanceClock, captureScreen, t }) => {
-    const accounts = { driver: await createAccount('driver'), workshop: await createAccount('workshop') };
+  test(`job of a deleted ${deletedRole}`, async ({
+    createAccount,
+    openApp,
+    advanceClock,
+    captureScreen,
+    t,
+  }) => {
+    const accounts = {
+      driver: await createAccount('driver'),
+      workshop: await createAccount('workshop'),
+    };
     const job = await createJobWithStatus(accounts.driver, accounts.workshop, 'completed');
     await accounts[deletedRole].api.post('/me/deletion-request');
     await advanceClock(0);

@@ -1,8 +1,18 @@
-import { failRequests, getVisibleText, openTab, pressButton, stallRequests } from '../support/actions';
+import {
+  failRequests,
+  getVisibleText,
+  openTab,
+  pressButton,
+  stallRequests,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createJobWithStatus } from '../support/jobs';
 import { LARGE_OFFER } from '../support/longValues';
-import { createServiceRecord, createVehicleDocument, openDefaultVehicle } from '../support/vehicles';
+import {
+  createServiceRecord,
+  createVehicleDocument,
+  openDefaultVehicle,
+} from '../support/vehicles';
 
 test('vehicle list and form', async ({ createAccount, openApp, captureScreen, t }) => {
   const page = await openApp(await createAccount('driver'));

@@ -5,7 +5,10 @@ import { uploadDocument } from './media';
 
 export async function openDefaultVehicle(page, t) {
   await openTab(page, t('tabs.vehicles'));
-  await page.getByRole('button').filter({ hasText: t('vehicles.default') }).click();
+  await page
+    .getByRole('button')
+    .filter({ hasText: t('vehicles.default') })
+    .click();
   await getVisibleText(page, t('vehicles.defaultVehicle')).waitFor();
 }
 
