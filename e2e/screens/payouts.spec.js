@@ -1,9 +1,10 @@
 import { failRequests, getVisibleText, openTab, pressButton } from '../support/actions';
+import { createDispute, DRIVER_STATEMENT } from '../support/disputes';
 import { expect, test } from '../support/fixtures';
 import { createJobWithStatus } from '../support/jobs';
+import { LARGE_OFFER } from '../support/longValues';
 import { bookAppointment, openJobRow } from '../support/workshopJobs';
 
-const DISPUTE = { reason: 'not_fixed', driverStatement: 'It failed again the next morning.' };
 const PARTIAL_REFUND = { outcome: 'refund_partial', refundCents: 3000, reason: 'Partly fixed.' };
 
 test('payouts in every state', async ({ createAccount, openApp, captureScreen, t }) => {
@@ -11,14 +12,10 @@ test('payouts in every state', async ({ createAccount, openApp, captureScreen, t
     ['driver', 'workshop', 'reviewer'].map((role) => createAccount(role)),
   );
 
-  async function createDispute() {
-    const job = await createJobWithStatus(driver, workshop, 'completed_pending');
-    return driver.api.post(`/jobs/${job.id}/dispute`, DISPUTE);
-  }
-
-  await reviewer.api.post(`/disputes/${(await createDispute()).id}/resolve`, PARTIAL_REFUND);
-  await createJobWithStatus(driver, workshop, 'completed', { partsCents: 1228567 });
-  await createDispute();
+  const dispute = await createDispute(driver, workshop);
+  await reviewer.api.post(`/disputes/${dispute.id}/resolve`, PARTIAL_REFUND);
+  await createJobWithStatus(driver, workshop, 'completed', LARGE_OFFER);
+  await createDispute(driver, workshop);
   await bookAppointment(driver, workshop, { days: 2, category: 'inspection', partsCents: 22900 });
   const page = await openApp(workshop);
   await openTab(page, t('tabs.payouts'));
@@ -26,7 +23,7 @@ test('payouts in every state', async ({ createAccount, openApp, captureScreen, t
   await captureScreen(page, 'payouts-list');
 
   await openJobRow(page, t('payouts.needsStatement'));
-  await expect(getVisibleText(page, DISPUTE.driverStatement)).toBeVisible();
+  await expect(getVisibleText(page, DRIVER_STATEMENT)).toBeVisible();
   await captureScreen(page, 'workshop-job-disputed');
 });
 

@@ -1,6 +1,7 @@
 import { fillField, getVisibleText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { acceptOffer, createEmergency, createJobWithStatus, sendOffer } from '../support/jobs';
+import { LARGE_OFFER } from '../support/longValues';
 import { chooseFile, PHOTO_PATH } from '../support/media';
 import { bookAppointment, openJobRow } from '../support/workshopJobs';
 
@@ -15,7 +16,7 @@ test.beforeEach(async ({ createAccount }) => {
 test('emergency from booking to release', async ({ openApp, captureScreen, t }) => {
   const description = 'Behind the station';
   const job = await createEmergency(driver, { category: 'battery', description });
-  await acceptOffer(driver, await sendOffer(workshop, job, { partsCents: 1228567 }));
+  await acceptOffer(driver, await sendOffer(workshop, job, LARGE_OFFER));
   const page = await openApp(workshop);
   await expect(getVisibleText(page, t('workshopJobs.home.setOff'))).toBeVisible();
   await captureScreen(page, 'workshop-home-running');

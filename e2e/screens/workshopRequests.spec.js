@@ -14,7 +14,7 @@ import {
   createServiceRequest,
   sendOffer,
 } from '../support/jobs';
-import { LONG_WORKSHOP_NAME } from '../support/longValues';
+import { LARGE_OFFER, LONG_WORKSHOP_NAME } from '../support/longValues';
 import { uploadPhoto } from '../support/media';
 import { bookAppointment, openJobRow } from '../support/workshopJobs';
 
@@ -29,7 +29,7 @@ test('workshop home and an emergency offer', async ({
   const driver = await createAccount('driver');
   const workshop = await createAccount('workshop');
   const competitor = await createAccount('workshop');
-  await bookAppointment(driver, workshop, { days: 1, category: 'inspection', partsCents: 1228567 });
+  await bookAppointment(driver, workshop, { days: 1, category: 'inspection', ...LARGE_OFFER });
   await bookAppointment(driver, workshop, { days: 4, category: 'tyres' });
   await sendOffer(workshop, await createServiceRequest(driver), { slotStart: buildFutureTime(2) });
   const mediaIds = [(await uploadPhoto(driver)).id];

@@ -10,6 +10,7 @@ const AVAILABILITY_COLORS = {
   available: colors.success,
   unavailable: colors.textMuted,
   suspended: colors.error,
+  closed: colors.textMuted,
 };
 
 export default function AvailabilityHeader() {
@@ -18,12 +19,13 @@ export default function AvailabilityHeader() {
   if (!workshop) return <ScreenHeader title={t('tabs.home')} />;
 
   const isAvailable = availability === 'available';
+  const canToggle = isAvailable || availability === 'unavailable';
   const color = AVAILABILITY_COLORS[availability];
   const toggle = (
     <Toggle
       label={t('workshopJobs.home.receiveRequests')}
       value={mutation.isPending ? mutation.variables : isAvailable}
-      isDisabled={availability === 'suspended' || mutation.isPending}
+      isDisabled={!canToggle || mutation.isPending}
       onChange={mutation.mutate}
     />
   );

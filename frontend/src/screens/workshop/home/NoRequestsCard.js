@@ -6,6 +6,7 @@ const TILES = {
   available: { icon: 'radio', tone: 'primary' },
   unavailable: { icon: 'moon', tone: 'neutral' },
   suspended: { icon: 'pause-circle', tone: 'neutral' },
+  closed: { icon: 'lock-closed', tone: 'neutral' },
 };
 
 export default function NoRequestsCard() {

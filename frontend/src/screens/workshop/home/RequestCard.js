@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Badge, CountBadge, ListCard, ListRow, Row } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { formatTimeAgo } from '../../../utils/dateFormat';
 import { formatDateWindow } from '../../../utils/dateLabels';
 import { getCategoryIcon, getJobTitle, getVehicleName } from '../../../utils/jobLabels';
 import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
+import { formatRequestAge } from '../jobs/requestAge';
 import UrgentRequestCard from './UrgentRequestCard';
 
 /** One row per request. Only an emergency that still needs an offer gets the large card. */
@@ -27,7 +27,7 @@ export default function RequestCard({ request }) {
         title={joinDetails(getJobTitle(request), formatKilometres(request.distanceKm))}
         subtitle={joinDetails(
           getVehicleName(request.vehicle),
-          isEmergency ? formatTimeAgo(request.createdAt) : formatDateWindow(request),
+          isEmergency ? formatRequestAge(request) : formatDateWindow(request),
         )}
         right={
           <Row gap="sm">

@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, Column, IconTile, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
-import { formatTimeAgo } from '../../../utils/dateFormat';
 import { getCategoryLabel, getVehicleName } from '../../../utils/jobLabels';
 import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
+import { formatRequestAge } from '../jobs/requestAge';
 
 export default function UrgentRequestCard({ request, onPress }) {
   const { t } = useTranslation();
@@ -19,10 +19,7 @@ export default function UrgentRequestCard({ request, onPress }) {
         <Column gap="xxs" flex={1}>
           <AppText variant="bodyStrong">{joinDetails(t('jobTypes.emergency'), problem)}</AppText>
           <AppText variant="caption" isMuted>
-            {joinDetails(
-              `${getVehicleName(vehicle)} ${vehicle.year}`,
-              formatTimeAgo(request.createdAt),
-            )}
+            {joinDetails(`${getVehicleName(vehicle)} ${vehicle.year}`, formatRequestAge(request))}
           </AppText>
         </Column>
         <AppText variant="amount">{formatKilometres(request.distanceKm)}</AppText>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import PushPermissionNotice from '../../../components/PushPermissionNotice';
 import SectionedQueryList from '../../../components/SectionedQueryList';
 import { Column, Screen } from '../../../components/ui';
@@ -5,6 +6,7 @@ import { useJobs } from '../../../hooks/jobHooks';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useAppointments, useOpenRequests } from '../../../hooks/workshopJobHooks';
 import { useTranslation } from '../../../i18n';
+import { spacing } from '../../../theme/tokens';
 import { countDaysUntil } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 import ApprovalNotice from '../application/ApprovalNotice';
@@ -72,7 +74,7 @@ export default function WorkshopHomeScreen() {
         query={{ ...(unloadedQuery ?? appointments), refetch }}
         sections={unloadedQuery ? [] : buildSections()}
         header={
-          <Column>
+          <Column style={styles.notices}>
             <ApprovalNotice />
             <PushPermissionNotice />
           </Column>
@@ -81,3 +83,5 @@ export default function WorkshopHomeScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notices: { marginVertical: spacing.xs } });

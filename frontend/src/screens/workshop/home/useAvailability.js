@@ -4,11 +4,12 @@ import { showToast } from '../../../stores/toastStore';
 import { getErrorMessage } from '../../../utils/errorMessages';
 
 function getAvailability({ workshop, member }) {
+  if (workshop?.status === 'closed') return 'closed';
   if (workshop?.status !== 'approved' || member?.status !== 'approved') return 'suspended';
   return workshop.available ? 'available' : 'unavailable';
 }
 
-/** `availability` is "available", "unavailable" or "suspended", as the server last confirmed. */
+/** `availability` is "available", "unavailable", "suspended" or "closed". */
 export function useAvailability() {
   const membership = useMembership().data ?? {};
   const mutation = useSetAvailability({

@@ -1,10 +1,11 @@
 import { Badge, ScreenHeader } from '../../../../components/ui';
 import { useServerTimeMs } from '../../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../../i18n';
-import { formatTimeAgo, MINUTE_MS } from '../../../../utils/dateFormat';
+import { MINUTE_MS } from '../../../../utils/dateFormat';
 import { getJobTitle } from '../../../../utils/jobLabels';
 import { formatKilometres } from '../../../../utils/numberFormat';
 import { joinDetails } from '../../../../utils/text';
+import { formatRequestAge } from '../requestAge';
 
 const TYPE_BADGES = {
   emergency: { tone: 'error', icon: 'warning' },
@@ -14,15 +15,16 @@ const TYPE_BADGES = {
 export default function RequestHeader({ job }) {
   const { t } = useTranslation();
   const nowMs = useServerTimeMs(MINUTE_MS);
-  const distance = formatKilometres(job.distanceKm);
+  // A job has no position, and so no distance, once its driver's account is deleted.
+  const distance = job.distanceKm && formatKilometres(job.distanceKm);
   const title = getJobTitle(job);
   const typeLabel = t(`jobTypes.${job.type}`);
   return (
     <ScreenHeader
       title={title}
       subtitle={joinDetails(
-        t('workshopJobs.request.distance', { distance }),
-        formatTimeAgo(job.createdAt, nowMs),
+        distance && t('workshopJobs.request.distance', { distance }),
+        formatRequestAge(job, nowMs),
       )}
       right={typeLabel !== title && <Badge {...TYPE_BADGES[job.type]} label={typeLabel} />}
     />

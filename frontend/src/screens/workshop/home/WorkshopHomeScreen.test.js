@@ -1,0 +1,87 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { buildBookedJob, buildJob, buildTimestamp } from '../../../../test/builders/jobs';
+import { buildMembership } from '../../../../test/builders/membership';
+import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
+import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { queryKeys } from '../../../hooks/queryKeys';
+import WorkshopHomeScreen from './WorkshopHomeScreen';
+
+const AVAILABILITY_URL = '/me/workshop/availability';
+
+async function renderHome({ workshop, jobs = [], requests = [], appointments = [] } = {}) {
+  mockApi.onGet('/me/workshop').reply(200, buildMembership({ workshop }));
+  mockApi.onGet('/jobs').reply(200, buildPage(jobs));
+  mockApi.onGet('/requests').reply(200, buildPage(requests));
+  mockApi.onGet('/appointments').reply(200, buildPage(appointments));
+  const result = await renderScreen(WorkshopHomeScreen, { role: 'workshop_member' });
+  await screen.findByRole('heading', { name: /^REQUESTS/ });
+  return result;
+}
+
+test('switches availability off', async () => {
+  mockApi.onPut(AVAILABILITY_URL).reply(200, {});
+  await renderHome();
+
+  await fireEvent.press(screen.getByRole('switch'));
+
+  await waitFor(() =>
+    expect(getRequestBodies('put', AVAILABILITY_URL)).toEqual([{ available: false }]),
+  );
+});
+
+test('stays available when the switch fails', async () => {
+  mockApi.onPut(AVAILABILITY_URL).networkError();
+  await renderHome();
+
+  await fireEvent.press(screen.getByRole('switch'));
+
+  expect(await screen.findByRole('switch', { disabled: false })).toBeChecked();
+});
+
+test.each(['suspended', 'closed'])('disables the switch of a %s workshop', async (status) => {
+  await renderHome({ workshop: { status } });
+
+  expect(screen.getByRole('switch', { checked: false })).toBeDisabled();
+});
+
+test('leads back to a running emergency', async () => {
+  const { onNavigate } = await renderHome({ jobs: [buildBookedJob({ status: 'en_route' })] });
+
+  await pressButton(/On the way/);
+
+  expect(onNavigate).toHaveBeenCalledWith('Job', { jobId: 'job-1' });
+});
+
+test('announces a request that arrives later', async () => {
+  const knownRequest = buildJob();
+  const { queryClient } = await renderHome({ requests: [knownRequest] });
+  const newRequest = buildJob({ id: 'job-2', category: 'flat_tyre' });
+  mockApi.onGet('/requests').reply(200, buildPage([knownRequest, newRequest]));
+
+  await act(() => queryClient.invalidateQueries({ queryKey: queryKeys.jobLists }));
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    [expect.stringMatching(/^New request: Flat tyre, 2\skm away$/)],
+  ]);
+});
+
+test('hides a saved request that has expired since', async () => {
+  await renderHome({ requests: [buildJob({ expiresAt: buildTimestamp(-1) })] });
+
+  expect(screen.getByText('No open requests')).toBeOnTheScreen();
+});
+
+test('hides a saved appointment whose day has passed since', async () => {
+  await renderHome({ appointments: [buildBookedJob({ appointmentAt: '2026-01-05T09:00:00Z' })] });
+
+  expect(screen.getByText('No upcoming appointments')).toBeOnTheScreen();
+});
+
+test('mounts a bounded number of requests', async () => {
+  const requests = Array.from({ length: 200 }, (_, index) => buildJob({ id: `job-${index}` }));
+
+  await renderHome({ requests });
+
+  expect(screen.getAllByText('Send offer').length).toBeLessThan(20);
+});
