@@ -41,7 +41,7 @@ test('offline, vehicles are readable and a request is blocked for good', async (
 
   await openTab(page, 'Home');
   await pressButton(page, 'Book service');
-  await page.getByRole('radio', { name: 'Brakes' }).click();
+  await page.getByRole('combobox').selectOption('brakes');
   await fillField(page, 'Description', 'They squeal.');
   await pressButton(page, 'Send request');
   await expect(page.getByRole('alert')).toContainText('No connection');

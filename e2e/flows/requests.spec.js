@@ -57,6 +57,22 @@ test('a pending workshop is absent from the map', async ({ createAccount, openAp
   );
 });
 
+test('recentring undoes a drag of the map', async ({ createAccount, openApp }) => {
+  const page = await openApp(await createAccount('driver'));
+  await expect(getVisibleText(page, 'No workshop is available nearby')).toBeVisible();
+  const getMarkerLeft = async () => (await page.getByTestId('marker-position').boundingBox()).x;
+  const initialLeft = await getMarkerLeft();
+  await page.mouse.move(100, 200);
+  await page.mouse.down();
+  await page.mouse.move(180, 200);
+  await page.mouse.up();
+  await expect.poll(getMarkerLeft).toBeCloseTo(initialLeft + 80, 0);
+
+  await pressButton(page, 'Centre the map on my position');
+
+  await expect.poll(getMarkerLeft).toBeCloseTo(initialLeft, 0);
+});
+
 test('saving the first vehicle sends the emergency request', async ({ createAccount, openApp }) => {
   const driver = await createAccount('driver', { hasVehicle: false });
   const page = await openApp(driver);
@@ -108,7 +124,7 @@ test('a service request reaches a workshop 20 km away', async ({
   await createAccount('workshop', { ...offsetPosition(origin, 20), radiusKm: 30 });
   const page = await openApp(await createAccount('driver'));
   await pressButton(page, 'Book service');
-  await page.getByRole('radio', { name: 'Brakes' }).click();
+  await page.getByRole('combobox').selectOption('brakes');
 
   await pressButton(page, 'Send request');
 

@@ -1,11 +1,12 @@
-import { fillField, getVisibleText, pressButton } from '../support/actions';
+import { fillField, getVisibleText, pressButton, stallRequests } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { buildFutureTime, sendOffer } from '../support/jobs';
+import { LARGE_OFFER, LONG_WORKSHOP_NAME } from '../support/longValues';
 import { chooseFile, PHOTO_PATH } from '../support/media';
 import { createNearbyWorkshops } from '../support/nearbyWorkshops';
 import { getNewestJob } from '../support/requests';
 
-const LARGE_OFFER = { partsCents: 1_000_000, labourCents: 234_567 };
+const MINUTE_MS = 60_000;
 
 test('offers for a breakdown', async ({ createAccount, openApp, captureScreen, origin, t }) => {
   const driver = await createAccount('driver');
@@ -32,8 +33,7 @@ test('offers for a breakdown', async ({ createAccount, openApp, captureScreen, o
   await expect(getVisibleText(page, t('offers.count', { count: 3 }))).toBeVisible();
   await page.getByRole('tab', { name: t('offers.fastest') }).click();
   await captureScreen(page, 'requests-offers');
-  await getVisibleText(page, t('requests.correctPosition')).scrollIntoViewIfNeeded();
-  await getVisibleText(page, /Nowak/).evaluate((element) => element.scrollIntoView());
+  await getVisibleText(page, LONG_WORKSHOP_NAME).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'requests-offers-long');
 
   await pressButton(page, t('requests.cancel'));
@@ -52,12 +52,29 @@ test('breakdown sent from a postcode', async ({ createAccount, openApp, captureS
   await captureScreen(page, 'requests-position');
 });
 
+test('breakdown without an offer', async ({ createAccount, openApp, captureScreen, t }) => {
+  await createAccount('workshop');
+  const page = await openApp(await createAccount('driver'));
+  await pressButton(page, t('home.breakdownHelp'));
+  await expect(getVisibleText(page, t('requests.notifying'))).toBeVisible();
+  // A response would reset the app's clock to the server's time.
+  await stallRequests(page, '/jobs/*');
+
+  await page.clock.setSystemTime(Date.now() + 16 * MINUTE_MS);
+  await expect(getVisibleText(page, t('requests.noOfferYet'))).toBeVisible();
+  await captureScreen(page, 'requests-widening');
+
+  await page.clock.setSystemTime(Date.now() + 61 * MINUTE_MS);
+  await expect(getVisibleText(page, t('requests.expiredTitle'))).toBeVisible();
+  await captureScreen(page, 'requests-expired');
+});
+
 test('service request', async ({ createAccount, openApp, captureScreen, origin, t }) => {
   const driver = await createAccount('driver');
   const workshops = await createNearbyWorkshops(createAccount, origin);
   const page = await openApp(driver);
   await pressButton(page, t('home.bookService'));
-  await page.getByRole('radio', { name: t('categories.brakes') }).click();
+  await page.getByRole('combobox').selectOption('brakes');
   await captureScreen(page, 'requests-service-form');
 
   await page.context().setOffline(true);

@@ -1,14 +1,11 @@
 import { createJobWithStatus } from './jobs';
+import { LONG_WORKSHOP_NAME } from './longValues';
 import { offsetPosition } from './positions';
 
 const WORKSHOPS = [
   { workshopName: 'Kfz-Service Spreetal', northKm: 1.7, eastKm: -1.7, stars: 5 },
   { workshopName: 'Auto Yıldız', northKm: -1.4, eastKm: 2.1, stars: 4 },
-  {
-    workshopName: 'Kraftfahrzeugtechnik-Meisterbetrieb Nowak & Söhne GmbH Mitte',
-    northKm: 2,
-    eastKm: 1.9,
-  },
+  { workshopName: LONG_WORKSHOP_NAME, northKm: 2, eastKm: 1.9 },
   { workshopName: 'Reifen Albrecht', northKm: -2.3, eastKm: -1.8 },
 ];
 

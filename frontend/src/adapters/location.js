@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 
 export const POSITION_TIMEOUT_MS = 5_000;
 export const MAX_POSITION_AGE_MS = 60_000;
+const MAX_CACHED_ERROR_METRES = 500;
 const WATCH_INTERVAL_MS = 5_000;
 // Dismissing Android's settings dialog resumes the app, which would ask for the position again.
 const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
@@ -36,6 +37,7 @@ export const location = {
   async getPosition() {
     const cachedLocation = await Location.getLastKnownPositionAsync({
       maxAge: MAX_POSITION_AGE_MS,
+      requiredAccuracy: MAX_CACHED_ERROR_METRES,
     });
     return parsePosition(cachedLocation ?? (await measureLocation()));
   },

@@ -1,22 +1,35 @@
 import { StyleSheet } from 'react-native';
-import { Icon, Touchable } from '../../../components/ui';
+import { AppText, Icon, Touchable } from '../../../components/ui';
 import { colors, radius, shadows } from '../../../theme/tokens';
 
-/** A round button over the map. `label` is read by screen readers. */
-export default function FloatingButton({ icon, label, color = colors.primary, style, onPress }) {
+/** A round button over the map, with an optional short `text`. `label` is for screen readers. */
+export default function FloatingButton({
+  icon,
+  text,
+  label,
+  color = colors.primary,
+  style,
+  onPress,
+}) {
   return (
     <Touchable aria-label={label} style={[styles.button, style]} onPress={onPress}>
       <Icon name={icon} size={22} color={color} />
+      {Boolean(text) && (
+        <AppText variant="bodyStrong" color={color}>
+          {text}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    width: 48,
     height: 48,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 13,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
     ...shadows.floating,

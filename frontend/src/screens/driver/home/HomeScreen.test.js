@@ -21,7 +21,7 @@ async function renderHome({
   mockApi.onGet('/postcodes/10115').reply(200, BERLIN_POSTCODE);
   mockApi.onPost('/jobs').reply(201, { id: 'job-1', status: 'requested' });
   const result = await renderScreen(HomeScreen, { adapters: { location }, params });
-  await screen.findByText(/VW Golf|Add your vehicle/);
+  await screen.findByText(/VW Golf|Add vehicle/);
   return result;
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Column, MapScreen, Spinner } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors, radius, spacing, tones } from '../../../theme/tokens';
+import { EMERGENCY_NUMBER } from '../../shared/safety/emergencyCall';
 import FloatingButton from './FloatingButton';
 import NearbySummary from './NearbySummary';
 import WorkshopMap from './WorkshopMap';
@@ -24,22 +25,25 @@ export default function MapHome({ position, vehicleSwitcher, children }) {
           <AppText isMuted>{t('location.locating')}</AppText>
         </Column>
       )}
-      <FloatingButton
-        icon="medkit"
-        color={colors.emergency}
-        label={t('safety.open')}
-        style={styles.safety}
-        onPress={() => navigation.navigate('Safety')}
-      />
+      {position && (
+        <FloatingButton
+          icon="locate"
+          label={t('home.recentre')}
+          style={styles.recentre}
+          onPress={() => setRecentreCount(recentreCount + 1)}
+        />
+      )}
     </>
   );
   const controls = (
     <>
       <View style={styles.switcher}>{vehicleSwitcher}</View>
       <FloatingButton
-        icon="locate"
-        label={t('home.recentre')}
-        onPress={() => setRecentreCount(recentreCount + 1)}
+        icon="medkit"
+        text={EMERGENCY_NUMBER}
+        color={colors.emergency}
+        label={t('safety.open')}
+        onPress={() => navigation.navigate('Safety')}
       />
     </>
   );
@@ -55,5 +59,5 @@ export default function MapHome({ position, vehicleSwitcher, children }) {
 const styles = StyleSheet.create({
   placeholder: { justifyContent: 'center', backgroundColor: tones.neutral.background },
   switcher: { flex: 1 },
-  safety: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.md },
+  recentre: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.md },
 });

@@ -5,6 +5,7 @@ import { colors } from '../../../theme/tokens';
 import { getCategoryLabel } from '../../../utils/jobLabels';
 
 export default function NearbyWorkshopCard({ workshop, onPress }) {
+  const namedServices = workshop.services.filter((service) => service !== 'other');
   return (
     <Card onPress={onPress}>
       <WorkshopIdentity
@@ -19,7 +20,7 @@ export default function NearbyWorkshopCard({ workshop, onPress }) {
         </AppText>
       </Row>
       <Row wrap gap="xs">
-        {workshop.services.map((service) => (
+        {namedServices.map((service) => (
           <Badge key={service} label={getCategoryLabel(service)} />
         ))}
       </Row>

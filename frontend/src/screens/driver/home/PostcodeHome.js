@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import LocationPrompt from '../../../components/map/LocationPrompt';
 import PostcodeField from '../../../components/PostcodeField';
-import { AppText, IconButton, Screen, ScreenHeader } from '../../../components/ui';
+import { AppText, Button, Screen, ScreenHeader } from '../../../components/ui';
 import { usePostcode } from '../../../hooks/postcodeHooks';
 import { useTranslation } from '../../../i18n';
 import { colors } from '../../../theme/tokens';
+import { EMERGENCY_NUMBER } from '../../shared/safety/emergencyCall';
 import NearbySummary from './NearbySummary';
 
 /** Home's layout while `device` has no position. */
@@ -14,10 +15,12 @@ export default function PostcodeHome({ device, postcode, onChangePostcode, child
   const postcodeCentre = usePostcode(postcode).data;
 
   const safetyButton = (
-    <IconButton
+    <Button
       icon="medkit"
-      tone="error"
-      label={t('safety.open')}
+      variant="dangerSecondary"
+      isCompact
+      label={EMERGENCY_NUMBER}
+      aria-label={t('safety.open')}
       onPress={() => navigation.navigate('Safety')}
     />
   );

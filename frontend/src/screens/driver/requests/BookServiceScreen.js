@@ -52,10 +52,15 @@ export default function BookServiceScreen({ route }) {
     return <PlaceholderScreen title={t('home.bookService')} query={vehiclesQuery} />;
   }
 
+  // The invalid field can be scrolled out of view.
+  const isInvalid = Object.keys(form.formState.errors).length > 0;
   const footer = (
     <>
       <ErrorNotice error={request.error} />
-      {!request.error && <FooterNote>{t('service.sendNote')}</FooterNote>}
+      {isInvalid && !request.error && (
+        <Notice tone="error" message={t('errors.validation_failed')} />
+      )}
+      {!isInvalid && !request.error && <FooterNote>{t('service.sendNote')}</FooterNote>}
       <Button
         label={t('service.send')}
         isBusy={request.isPending}

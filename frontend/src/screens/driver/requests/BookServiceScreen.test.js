@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { Platform } from 'react-native';
 import { DEVICE_POSITION } from '../../../../test/adapters/location';
 import { buildMedia } from '../../../../test/builders/media';
 import { BERLIN_POSTCODE, VEHICLES } from '../../../../test/builders/requests';
@@ -8,17 +9,20 @@ import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../../test/renderScreen';
 import BookServiceScreen from './BookServiceScreen';
 
-function chooseOption(name) {
-  return fireEvent.press(screen.getByRole('radio', { name }));
+async function chooseCategory(category) {
+  const isInSheet = Platform.OS === 'ios';
+  if (isInSheet) await pressButton(/^What needs doing/);
+  await fireEvent(screen.getByTestId('picker'), 'valueChange', category);
+  if (isInSheet) await pressButton('Done');
 }
 
-async function renderForm(categoryLabel = 'Brakes') {
+async function renderForm(category = 'brakes') {
   mockApi.onGet('/vehicles').reply(200, buildPage(VEHICLES));
   mockApi.onGet('/postcodes/10115').reply(200, BERLIN_POSTCODE);
   mockApi.onPost('/jobs').reply(201, { id: 'job-1' });
   await renderScreen(BookServiceScreen);
   await screen.findByText('My position');
-  if (categoryLabel) await chooseOption(categoryLabel);
+  await chooseCategory(category);
 }
 
 async function addPhoto() {
@@ -53,9 +57,18 @@ test('covers the whole of the next seven days by default', async () => {
   });
 });
 
+test('moves the end of the window along with a later start', async () => {
+  const startDay = dayjs().add(20, 'day');
+  await renderForm();
+  await pressButton(/^From:/);
+  await fireEvent(screen.getByText(/Confirm date/i), 'confirm', startDay.toDate());
+
+  expect(await sendRequest()).toMatchObject({ windowEnd: startDay.endOf('day').toISOString() });
+});
+
 test('sends a chosen postcode in place of the position', async () => {
   await renderForm();
-  await chooseOption('A postcode');
+  await fireEvent.press(screen.getByRole('radio', { name: 'A postcode' }));
   await fireEvent.changeText(screen.getByLabelText('Postcode'), '10115');
 
   const { postcode, lat } = await sendRequest();
@@ -83,10 +96,10 @@ test('refuses to send while an upload is unfinished', async () => {
 });
 
 test.each([
-  ['a category', null],
-  ['a description for "Other"', 'Other'],
-])('requires %s', async (_requirement, categoryLabel) => {
-  await renderForm(categoryLabel);
+  ['a category', ''],
+  ['a description for "Other"', 'other'],
+])('requires %s', async (_requirement, category) => {
+  await renderForm(category);
 
   await pressButton('Send request');
 

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { DateField, FormField, Row } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { getServerTimeMs } from '../../../stores/serverClockStore';
@@ -31,21 +32,27 @@ export default function DateWindowFields({ form }) {
     if (date > form.getValues('windowEnd')) form.setValue('windowEnd', date);
   }
 
-  const fieldProps = { as: DateField, control: form.control, flex: 1, ...limits };
+  const fieldProps = { as: DateField, control: form.control, ...limits };
   return (
-    <Row align="flex-start" gap="sm">
-      <FormField
-        {...fieldProps}
-        name="windowStart"
-        label={t('service.windowStart')}
-        onChange={changeStart}
-      />
-      <FormField
-        {...fieldProps}
-        name="windowEnd"
-        label={t('service.windowEnd')}
-        minimumDate={windowStart}
-      />
+    <Row wrap align="flex-start" gap="sm">
+      <View style={styles.field}>
+        <FormField
+          {...fieldProps}
+          name="windowStart"
+          label={t('service.windowStart')}
+          onChange={changeStart}
+        />
+      </View>
+      <View style={styles.field}>
+        <FormField
+          {...fieldProps}
+          name="windowEnd"
+          label={t('service.windowEnd')}
+          minimumDate={windowStart}
+        />
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 } });

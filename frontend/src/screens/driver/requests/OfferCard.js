@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import ChatButton from '../../../components/chat/ChatButton';
 import { AppText, Badge, Button, Card, Column, Row } from '../../../components/ui';
 import WorkshopIdentity from '../../../components/WorkshopIdentity';
@@ -8,18 +8,24 @@ import { formatCents } from '../../../utils/numberFormat';
 import OfferTerms from './OfferTerms';
 import { formatRemainingTime } from './remainingTime';
 
+const MIN_WIDTH_FOR_CHAT_LABEL = 360;
+
 /** An open offer. `badges` are the `{ label, tone }` of each order in which it is the best. */
 export default function OfferCard({ offer, badges, nowMs, canAccept }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const chatButtonProps =
+    useWindowDimensions().width < MIN_WIDTH_FOR_CHAT_LABEL
+      ? { isIcon: true, tone: 'primary' }
+      : { variant: 'secondary', isCompact: true, flex: 1 };
   const { id: offerId, jobId, workshopId, distanceKm, note } = offer;
 
-  const badgeColumn = badges.length > 0 && (
-    <Column gap="xs" align="flex-end">
+  const badgeRow = badges.length > 0 && (
+    <Row wrap gap="xs" style={styles.shrink}>
       {badges.map(({ label, tone }) => (
         <Badge key={label} label={label} tone={tone} />
       ))}
-    </Column>
+    </Row>
   );
 
   return (
@@ -27,14 +33,14 @@ export default function OfferCard({ offer, badges, nowMs, canAccept }) {
       <WorkshopIdentity
         workshop={offer.workshop}
         distanceKm={distanceKm}
-        right={badgeColumn}
+        right={badgeRow}
         onPress={() => navigation.navigate('WorkshopProfile', { workshopId, distanceKm })}
       />
       <Column gap="sm">
         <OfferTerms offer={offer} />
         <Row wrap gap="xs">
           {note !== '' && (
-            <AppText variant="caption" style={styles.note}>
+            <AppText variant="caption" style={styles.shrink}>
               {note}
             </AppText>
           )}
@@ -44,7 +50,7 @@ export default function OfferCard({ offer, badges, nowMs, canAccept }) {
         </Row>
       </Column>
       <Row wrap gap="sm">
-        <ChatButton jobId={jobId} workshopId={workshopId} variant="secondary" isCompact flex={1} />
+        <ChatButton jobId={jobId} workshopId={workshopId} {...chatButtonProps} />
         {canAccept && (
           <Button
             isCompact
@@ -58,4 +64,4 @@ export default function OfferCard({ offer, badges, nowMs, canAccept }) {
   );
 }
 
-const styles = StyleSheet.create({ note: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

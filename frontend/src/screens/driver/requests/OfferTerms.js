@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Row } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { formatDay, formatTime } from '../../../utils/dateFormat';
+import { formatShortDate, formatWithPattern } from '../../../utils/dateFormat';
 import { formatCents, formatMinutes } from '../../../utils/numberFormat';
 
 /** An offer's price with its breakdown, beside its arrival time or slot. */
@@ -13,7 +13,7 @@ export default function OfferTerms({ offer }) {
       <Row justify="space-between">
         <AppText variant="amount">{formatCents(offer.totalCents)}</AppText>
         <AppText variant="amount" align="right" style={styles.timing}>
-          {slotStart ? formatTime(slotStart) : formatMinutes(offer.etaMin)}
+          {slotStart ? formatShortDate(slotStart) : formatMinutes(offer.etaMin)}
         </AppText>
       </Row>
       <Row align="flex-start">
@@ -24,7 +24,7 @@ export default function OfferTerms({ offer }) {
           })}
         </AppText>
         <AppText variant="caption" isMuted>
-          {slotStart ? formatDay(slotStart) : t('offers.toReachYou')}
+          {slotStart ? formatWithPattern(slotStart, 'ddd, HH:mm') : t('offers.toReachYou')}
         </AppText>
       </Row>
     </View>

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import ChatList from '../../../components/chat/ChatList';
 import JobStatusBadge from '../../../components/JobStatusBadge';
 import PushPermissionNotice from '../../../components/PushPermissionNotice';
 import { EmptyState, Screen } from '../../../components/ui';
+import { useRefetchAtDeadline } from '../../../hooks/jobHooks';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../i18n';
 import { formatTime } from '../../../utils/dateFormat';
@@ -12,7 +13,7 @@ import ApproximatePositionNotice from './ApproximatePositionNotice';
 import CancelRequestButton from './CancelRequestButton';
 import OfferList from './OfferList';
 import { listOpenOffers } from './offerSorting';
-import { formatRemainingTime } from './remainingTime';
+import { formatRequestCountdown } from './remainingTime';
 import RequestDetails from './RequestDetails';
 import SafetyNotice from './SafetyNotice';
 import SearchCard from './SearchCard';
@@ -24,7 +25,7 @@ function buildHeaderTexts(t, job, offerCount, nowMs) {
   if (offerCount > 0) {
     return {
       title: t('offers.count', { count: offerCount }),
-      subtitle: t('requests.openFor', { duration: formatRemainingTime(job.expiresAt, nowMs) }),
+      subtitle: formatRequestCountdown(job, nowMs),
     };
   }
   return {
@@ -39,18 +40,21 @@ function buildHeaderTexts(t, job, offerCount, nowMs) {
 /** The driver's view of a job while it is `requested`. */
 export default function OffersWaiting({ job, onRefresh }) {
   const { t } = useTranslation();
+  const scrollRef = useRef(null);
   // A response can be newer than the clock's last tick.
   const nowMs = Math.max(useServerTimeMs(CLOCK_INTERVAL_MS), Date.parse(job.serverTime));
   const offers = listOpenOffers(job, nowMs);
+  const hasOffers = offers.length > 0;
   const hasExpired = Date.parse(job.expiresAt) <= nowMs;
   const headerTexts = buildHeaderTexts(t, job, offers.length, nowMs);
   const isEditable = job.allowedActions.includes('edit_request');
 
   useOfferAnnouncements(offers);
-  const refreshJob = useEffectEvent(() => onRefresh());
+  useRefetchAtDeadline({ data: job, refetch: onRefresh }, job.expiresAt);
+  // The first offer must not arrive out of view.
   useEffect(() => {
-    if (hasExpired) refreshJob();
-  }, [hasExpired]);
+    if (hasOffers) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasOffers]);
 
   if (hasExpired) {
     return (
@@ -70,18 +74,19 @@ export default function OffersWaiting({ job, onRefresh }) {
       {...headerTexts}
       headerRight={<JobStatusBadge status={job.status} />}
       footer={job.allowedActions.includes('cancel') && <CancelRequestButton jobId={job.id} />}
+      scrollRef={scrollRef}
       onRefresh={onRefresh}
     >
       {isEditable && job.type === 'emergency' && job.isPositionApproximate && (
         <ApproximatePositionNotice jobId={job.id} />
       )}
-      {offers.length > 0 ? (
+      {hasOffers ? (
         <OfferList job={job} offers={offers} nowMs={nowMs} />
       ) : (
         <SearchCard job={job} nowMs={nowMs} />
       )}
       <ChatList jobId={job.id} excludedWorkshopIds={offers.map((offer) => offer.workshopId)} />
-      {isEditable && <RequestDetails job={job} hasPositionRow={offers.length > 0} />}
+      {isEditable && <RequestDetails job={job} hasPositionRow={hasOffers} />}
       {job.type === 'emergency' && <SafetyNotice />}
       <PushPermissionNotice />
     </Screen>

@@ -59,6 +59,8 @@ function listOfferedAmounts() {
   return screen.getAllByText(/^Accept /).map((text) => text.props.children.replace('Accept ', ''));
 }
 
+afterEach(() => jest.useRealTimers());
+
 test('shows how many workshops were notified', async () => {
   await renderOffersWaiting({ notifiedWorkshopCount: 7 });
 
@@ -141,7 +143,7 @@ test('shows the slot of a service offer', async () => {
 
   await renderOffersWaiting({ type: 'service', offers: [offer] });
 
-  expect(screen.getByText('09:30')).toBeOnTheScreen();
+  expect(screen.getByText('Mon, 09:30')).toBeOnTheScreen();
 });
 
 test.each([
@@ -166,9 +168,10 @@ test('cancels only after confirmation', async () => {
 });
 
 test('refetches the job when it expires', async () => {
-  const { onRefresh } = await renderOffersWaiting();
+  jest.useFakeTimers();
+  const { onRefresh } = await renderOffersWaiting({ expiresAt: buildTimestamp(1) });
 
-  await advanceServerClock(60);
+  await act(() => jest.advanceTimersByTime(60_000));
 
   expect(onRefresh).toHaveBeenCalledTimes(1);
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MediaGallery from '../../../components/media/MediaGallery';
 import { ListCard, ListRow, Section } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { formatShortDate } from '../../../utils/dateFormat';
+import { formatDateWindow } from '../../../utils/dateLabels';
 import { getCategoryIcon, getJobTitle, getVehicleName } from '../../../utils/jobLabels';
 import { joinDetails } from '../../../utils/text';
 import ProblemChips from './ProblemChips';
@@ -22,7 +22,7 @@ export default function RequestDetails({ job, hasPositionRow }) {
           <ListRow
             icon={getCategoryIcon(job.category)}
             title={joinDetails(getJobTitle(job), getVehicleName(job.vehicle))}
-            subtitle={`${formatShortDate(job.windowStart)} – ${formatShortDate(job.windowEnd)}`}
+            subtitle={formatDateWindow(job)}
           />
         )}
         {hasPositionRow && (
@@ -39,7 +39,7 @@ export default function RequestDetails({ job, hasPositionRow }) {
           onPress={() => navigation.navigate('RequestNote', { jobId: job.id })}
         />
       </ListCard>
-      {job.media.length > 0 && <MediaGallery media={job.media} />}
+      <MediaGallery media={job.media} />
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import { AppText, Column, Icon, ListCard, Row } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors, spacing } from '../../../theme/tokens';
 import { formatKilometres } from '../../../utils/numberFormat';
-import { formatRemainingTime } from './remainingTime';
+import { formatRequestCountdown } from './remainingTime';
 import SearchMap from './SearchMap';
 import WidenButton from './WidenButton';
 
@@ -20,7 +20,7 @@ export default function SearchCard({ job, nowMs }) {
     <ListCard>
       <SearchMap job={job} />
       <Column style={styles.content}>
-        <Column role="status" gap="xs">
+        <Column gap="xs">
           <AppText role="heading" variant="heading">
             {count > 0 ? waitingTitle : t('requests.noneNotified', { distance })}
           </AppText>
@@ -30,7 +30,7 @@ export default function SearchCard({ job, nowMs }) {
           <Row gap="xs">
             <Icon name="time-outline" size={15} color={colors.textMuted} />
             <AppText variant="captionStrong" isMuted style={styles.countdown}>
-              {t('requests.openFor', { duration: formatRemainingTime(job.expiresAt, nowMs) })}
+              {formatRequestCountdown(job, nowMs)}
             </AppText>
           </Row>
         </Column>

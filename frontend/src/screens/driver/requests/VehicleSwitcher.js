@@ -13,7 +13,7 @@ export default function VehicleSwitcher({ vehicles, vehicle, isFloating = false,
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useDisclosure();
-  const name = vehicle ? getVehicleName(vehicle) : t('vehicles.emptyTitle');
+  const name = vehicle ? getVehicleName(vehicle) : t('vehicles.add');
 
   function selectVehicle(vehicleId) {
     sheet.onClose();

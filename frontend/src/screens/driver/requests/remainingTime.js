@@ -1,3 +1,4 @@
+import { translateKey } from '../../../i18n';
 import { countMinutesUntil } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/numberFormat';
 
@@ -7,4 +8,12 @@ const MAX_EXACT_MINUTES = 120;
 export function formatRemainingTime(deadline, nowMs) {
   const minutes = countMinutesUntil(deadline, nowMs);
   return formatMinutes(minutes > MAX_EXACT_MINUTES ? minutes - (minutes % 60) : minutes);
+}
+
+/** "Open for 52 more min" */
+export function formatRequestCountdown({ expiresAt }, nowMs) {
+  const minutes = countMinutesUntil(expiresAt, nowMs);
+  return minutes > MAX_EXACT_MINUTES
+    ? translateKey('requests.openForHours', { hours: Math.floor(minutes / 60) })
+    : translateKey('requests.openForMinutes', { minutes });
 }

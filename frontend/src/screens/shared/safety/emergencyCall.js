@@ -1,6 +1,6 @@
 import { callPhoneNumber } from '../../../utils/externalApps';
 
-const EMERGENCY_NUMBER = '112';
+export const EMERGENCY_NUMBER = '112';
 
 export function callEmergencyNumber() {
   return callPhoneNumber(EMERGENCY_NUMBER);
