@@ -10,20 +10,19 @@ const REVIEWS = [
   { stars: 5, text: 'There in twelve minutes, and the price stayed the price.' },
 ];
 
-test('profile with reviews, and its web page', async ({
-  createAccount,
-  openApp,
-  captureScreen,
-  t,
-}) => {
+async function createReviewedWorkshop(createAccount) {
   const workshop = await createAccount('workshop', { description: DESCRIPTION });
   const driver = await createAccount('driver');
   for (const review of REVIEWS) {
     const job = await createJobWithStatus(driver, workshop, 'completed');
     await driver.api.post(`/jobs/${job.id}/review`, review);
   }
-  const path = `/workshop/${workshop.workshopId}`;
-  const page = await openApp(driver, { path });
+  return workshop;
+}
+
+test('profile with reviews', async ({ createAccount, openApp, captureScreen, t }) => {
+  const { workshopId } = await createReviewedWorkshop(createAccount);
+  const page = await openApp(await createAccount('driver'), { path: `/workshop/${workshopId}` });
   await expect(getVisibleText(page, REVIEWS[1].text)).toBeVisible();
   await captureScreen(page, 'workshop-profile');
 
@@ -31,9 +30,11 @@ test('profile with reviews, and its web page', async ({
   await expect(getVisibleText(page, t('common.offlineMessage'))).toBeVisible();
   await page.getByLabel(t('reviews.stars', { stars: 4 })).scrollIntoViewIfNeeded();
   await captureScreen(page, 'workshop-profile-reviews-offline');
-  await page.context().setOffline(false);
+});
 
-  await page.goto(`${API_URL}${path}`);
+test('web page of a shared link', async ({ createAccount, page, captureScreen }) => {
+  const { workshopId } = await createReviewedWorkshop(createAccount);
+  await page.goto(`${API_URL}/workshop/${workshopId}`);
   await captureScreen(page, 'workshop-profile-web-page');
   await page.goto(`${API_URL}/workshop/unknown`);
   await captureScreen(page, 'workshop-profile-web-page-unavailable');

@@ -41,7 +41,8 @@ def decode_upright_photo(source: BinaryIO) -> Image.Image:
         ImageOps.exif_transpose(photo, in_place=True)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(str(error)) from error
-    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Pillow has no common error class: corrupt EXIF data even raises IndexError.
         raise FileTruncatedError(f"photo decoding raised {type(error).__name__}") from error
     return photo
 

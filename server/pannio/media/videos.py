@@ -50,7 +50,7 @@ def convert_video(source: BinaryIO, output_directory: Path) -> MediaProperties:
             with av.open(output_path, "w", options={"movflags": "faststart"}) as output:
                 duration_seconds = copy_packets(container, output)
         poster = decode_upright_poster(output_path)
-    except av.FFmpegError as error:
+    except (av.FFmpegError, ValueError) as error:
         raise FileTruncatedError(f"video remuxing raised {type(error).__name__}") from error
     save_thumbnail(poster, output_directory)
     return MediaProperties(

@@ -1,7 +1,12 @@
+from contextlib import suppress
+from io import BytesIO
+from warnings import catch_warnings
+
 import pytest
 from PIL import ExifTags, Image
 
-from pannio.media.photos import MAX_PHOTO_BYTES
+from pannio.media.errors import FileTruncatedError
+from pannio.media.photos import MAX_PHOTO_BYTES, decode_upright_photo
 from tests.support.client import read_json
 from tests.support.media import (
     build_photo,
@@ -87,3 +92,19 @@ def test_truncated_photo_is_refused(driver_client, image_format):
     content = encode_image(Image.effect_noise((128, 128), 64).convert("RGB"), image_format)
 
     assert get_upload_error_code(driver_client, content[: len(content) // 2]) == "file_truncated"
+
+
+def test_corrupt_exif_byte_raises_only_file_truncated_error():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
+    exif_bytes = exif.tobytes()
+    sizes = set()
+
+    for index in range(len(exif_bytes)):
+        corrupt_exif = exif_bytes[:index] + b"\0" + exif_bytes[index + 1 :]
+        content = encode_image(build_two_tone_image(), "JPEG", exif=corrupt_exif)
+        with suppress(FileTruncatedError), catch_warnings(action="ignore"):
+            sizes.add(decode_upright_photo(BytesIO(content)).size)
+
+    assert sizes == {(48, 64), (64, 48)}

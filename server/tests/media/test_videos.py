@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 import av
@@ -30,7 +31,9 @@ def test_video_is_measured(driver_client, codec, extension):
 def test_hevc_video_gets_codec_tag_that_ios_plays(driver_client):
     media = upload_video(driver_client, codec="hevc")
 
-    assert open_stored_video(driver_client, media).streams.video[0].codec_context.codec_tag == "hvc1"
+    assert (
+        open_stored_video(driver_client, media).streams.video[0].codec_context.codec_tag == "hvc1"
+    )
 
 
 def test_video_loses_position(driver_client):
@@ -74,6 +77,14 @@ def test_truncated_video_is_refused(driver_client, codec, extension):
     assert (
         get_upload_error_code(driver_client, content[: len(content) * 3 // 4]) == "file_truncated"
     )
+
+
+def test_video_with_singular_display_matrix_is_refused(driver_client):
+    identity_matrix = struct.pack(">9i", 1 << 16, 0, 0, 0, 1 << 16, 0, 0, 0, 1 << 30)
+    singular_matrix = bytes(4) + identity_matrix[4:]
+    content = build_video().replace(identity_matrix, singular_matrix)
+
+    assert get_upload_error_code(driver_client, content) == "file_truncated"
 
 
 def test_codec_that_phones_cannot_play_is_refused(driver_client):

@@ -4,7 +4,8 @@ import { colors, radius } from '../../theme/tokens';
 import { getThumbnailSource } from '../../utils/mediaSources';
 import { Icon } from '../ui';
 
-export const THUMBNAIL_SIZE = 88;
+// Four fit in a row on a screen that is 390 points wide.
+export const THUMBNAIL_SIZE = 83;
 
 const PLACEHOLDER_ICONS = { photo: 'image', pdf: 'document-text' };
 

@@ -2,15 +2,8 @@ import { View } from 'react-native';
 import { Icon, ListCard, ListRow, Section } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors } from '../../../theme/tokens';
+import { CERTIFICATE_ICONS, getCertificateTitle } from '../../../utils/certificateLabels';
 import { formatWithPattern } from '../../../utils/dateFormat';
-
-const CERTIFICATE_ICONS = {
-  business_registration: 'briefcase',
-  liability_insurance: 'umbrella',
-  trade_register: 'hammer',
-  qualification: 'ribbon',
-  other: 'document-text',
-};
 
 /** What drivers see of a workshop's verified certificates. */
 export default function PublicCertificates({ certificates }) {
@@ -37,7 +30,7 @@ export default function PublicCertificates({ certificates }) {
             key={certificate.id}
             icon={CERTIFICATE_ICONS[certificate.kind]}
             tone="success"
-            title={certificate.title || t(`certificateKinds.${certificate.kind}`)}
+            title={getCertificateTitle(certificate)}
             subtitle={describeDates(certificate)}
             right={verifiedMark}
           />

@@ -42,7 +42,10 @@ export default function WorkshopProfile({ workshopId, distanceKm }) {
       {workshop.description !== '' && <AppText>{workshop.description}</AppText>}
       <Row wrap gap="sm">
         {workshop.services.map((service) => (
-          <Badge key={service} label={getCategoryLabel(service)} />
+          <Badge
+            key={service}
+            label={service === 'other' ? t('workshops.otherRepairs') : getCategoryLabel(service)}
+          />
         ))}
       </Row>
       <PublicCertificates certificates={workshop.certificates} />
