@@ -6,6 +6,5 @@ import { useJobMutation } from './jobHooks';
 export function useAcceptOffer(jobId, getCard) {
   return useJobMutation(jobId, {
     mutationFn: async (offer) => acceptOffer(offer, await adapters.tokeniseCard(getCard())),
-    gcTime: 0,
   });
 }

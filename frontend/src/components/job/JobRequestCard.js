@@ -7,8 +7,8 @@ import LicencePlate from '../LicencePlate';
 import MediaGallery from '../media/MediaGallery';
 import { AppText, Card, ListRow } from '../ui';
 
-/** What the driver sent: the vehicle, the description and its photos or videos. */
-export default function JobRequestCard({ job }) {
+/** What the driver sent: vehicle, description, photos and videos. `right` replaces the plate. */
+export default function JobRequestCard({ job, right, children }) {
   const { t } = useTranslation();
   const { vehicle } = job;
   return (
@@ -17,13 +17,14 @@ export default function JobRequestCard({ job }) {
         icon="car-sport"
         title={getVehicleName(vehicle)}
         subtitle={joinDetails(vehicle.year, formatKilometres(vehicle.mileageKm))}
-        right={Boolean(vehicle.plate) && <LicencePlate plate={vehicle.plate} />}
+        right={right ?? (Boolean(vehicle.plate) && <LicencePlate plate={vehicle.plate} />)}
         style={styles.vehicle}
       />
       {Boolean(job.description) && (
         <AppText>{t('common.quoted', { text: job.description })}</AppText>
       )}
       <MediaGallery media={job.media} />
+      {children}
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { PlaceholderScreen } from '../../../components/ui';
 import { useJob, useRefetchAtDeadline } from '../../../hooks/jobHooks';
+import { useStatusAnnouncement } from '../../../hooks/useStatusAnnouncement';
 import { useTranslation } from '../../../i18n';
 import OffersWaiting from '../requests/OffersWaiting';
 import JobDetail from './detail/JobDetail';
-import { useStatusAnnouncement } from './useStatusAnnouncement';
 
 /** Returns when the driver's allowed actions next change by themselves, if they do. */
 function getActionDeadline(job) {

@@ -1,3 +1,5 @@
+import { getDisplayName } from '../../../utils/names';
+
 export function getMechanicFirstName(job) {
-  return job.mechanicName.split(' ')[0];
+  return getDisplayName(job.mechanicName.split(' ')[0]);
 }

@@ -16,6 +16,7 @@ import { useTranslation } from '../../../i18n';
 import { showToast } from '../../../stores/toastStore';
 import { DISPUTE_REASONS, getDisputeReasonLabel } from '../../../utils/disputeLabels';
 import { applyFieldErrors, REQUIRED_VALUE } from '../../../utils/forms';
+import { getDisplayName } from '../../../utils/names';
 import { formatCents } from '../../../utils/numberFormat';
 import StatementField from './StatementField';
 
@@ -61,7 +62,7 @@ export default function OpenDisputeScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={t('disputes.open')} subtitle={job.workshop.name} footer={footer}>
+    <Screen title={t('disputes.open')} subtitle={getDisplayName(job.workshop.name)} footer={footer}>
       <Notice
         icon="scale"
         title={isLateCancellation && t('disputes.lateCancellationNotice')}

@@ -16,7 +16,8 @@ export default function PaymentHoldScreen({ navigation, route }) {
   const { jobId, offerId } = route.params;
   const { t } = useTranslation();
   const jobQuery = useJob(jobId);
-  const form = useForm({ defaultValues: EMPTY_CARD });
+  // `shouldUnregister` drops the card from memory as soon as its fields unmount.
+  const form = useForm({ defaultValues: EMPTY_CARD, shouldUnregister: true });
   const mutation = useAcceptOffer(jobId, () => buildCard(form.getValues()));
   const offer = jobQuery.data?.offers.find(({ id }) => id === offerId);
   // After a lost response, only the refetched offer shows that the payment went through.

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import TrackingMap from '../../../../components/job/TrackingMap';
 import { BackButton, MapScreen, PlaceholderScreen } from '../../../../components/ui';
 import { useJob } from '../../../../hooks/jobHooks';
+import { useStatusAnnouncement } from '../../../../hooks/useStatusAnnouncement';
 import { useTranslation } from '../../../../i18n';
-import { useStatusAnnouncement } from '../useStatusAnnouncement';
 import PingStatus from './PingStatus';
 import TrackingEta from './TrackingEta';
-import TrackingMap from './TrackingMap';
 import TrackingSummary from './TrackingSummary';
 
 const TRACKED_STATUSES = ['en_route', 'in_progress'];

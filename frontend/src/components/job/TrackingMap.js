@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { adapters } from '../../../../adapters';
-import IconMarker from '../../../../components/map/IconMarker';
-import { IconButton } from '../../../../components/ui';
-import { useLatestPing } from '../../../../hooks/trackingHooks';
-import { useTranslation } from '../../../../i18n';
-import { radius, spacing } from '../../../../theme/tokens';
+import { adapters } from '../../adapters';
+import { useLatestPing } from '../../hooks/trackingHooks';
+import { useTranslation } from '../../i18n';
+import { radius, spacing } from '../../theme/tokens';
+import IconMarker from '../map/IconMarker';
+import { IconButton } from '../ui';
 
 const VEHICLE_SPAN_KM = 1.5;
 const VEHICLE_MARKER = <IconMarker icon="car-sport" tone="emergency" hasHalo />;
-const MECHANIC_MARKER = <IconMarker icon="build" hasHalo />;
 
-export default function TrackingMap({ job }) {
+/** The map of a `MapScreen`, with the vehicle and the mechanic's latest position. */
+export default function TrackingMap({ job, mechanicIcon = 'build' }) {
   const { t } = useTranslation();
   const latestPing = useLatestPing(job.id).data;
   const ping = job.status === 'en_route' ? latestPing : null;
@@ -36,7 +36,10 @@ export default function TrackingMap({ job }) {
         line: [ping, job],
         markers: [
           vehicleMarker,
-          { ...buildMarker('mechanic', ping, MECHANIC_MARKER), isGliding: true },
+          {
+            ...buildMarker('mechanic', ping, <IconMarker icon={mechanicIcon} hasHalo />),
+            isGliding: true,
+          },
         ],
       }
     : { centre: job, spanKm: VEHICLE_SPAN_KM, markers: [vehicleMarker] };

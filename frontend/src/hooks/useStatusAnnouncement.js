@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { translateKey } from '../../../i18n';
-import { playSuccessHaptic } from '../../../utils/haptics';
+import { translateKey } from '../i18n';
+import { playSuccessHaptic } from '../utils/haptics';
 
 /** Announces each status that `job` enters while the screen is focused, then calls `onChange`. */
 export function useStatusAnnouncement(job, onChange) {
