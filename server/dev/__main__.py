@@ -1,4 +1,4 @@
-"""Usage: `python -m dev [--database-name NAME] prepare | api | worker`."""
+"""Usage: `python -m dev [--database-name NAME] prepare | api | worker | simulate`."""
 
 import logging
 import shutil
@@ -9,13 +9,17 @@ import uvicorn
 
 from dev.api import create_dev_app
 from dev.database import (
+    delete_all_rows,
     drop_database,
     get_dev_database_url,
     prepare_database,
     replace_database_name,
 )
 from dev.environment import DEFAULT_API_PORT, build_dev_settings, build_fake_providers
+from dev.seed.berlin import has_users, seed_database
+from dev.simulation import run_simulation
 from pannio.api import UVICORN_OPTIONS
+from pannio.core.database import Database
 from pannio.worker import create_worker
 
 
@@ -34,12 +38,21 @@ def main(context: click.Context, database_name: str | None) -> None:
 @click.option("--empty", is_flag=True, help="Drop the database first and add no sample data.")
 @click.pass_obj
 def prepare_environment(database_url: str, empty: bool) -> None:
-    media_directory = build_dev_settings(database_url).media_directory
+    settings = build_dev_settings(database_url)
     if empty:
         drop_database(database_url)
-        shutil.rmtree(media_directory, ignore_errors=True)
-    media_directory.mkdir(parents=True, exist_ok=True)
+        shutil.rmtree(settings.media_directory, ignore_errors=True)
+    settings.media_directory.mkdir(parents=True, exist_ok=True)
     prepare_database(database_url)
+    if empty or has_users(database_url):
+        return
+    click.echo("Creating the sample data. This happens once and takes about half a minute.")
+    try:
+        seed_database(settings, build_fake_providers(settings))
+    except BaseException:
+        # The next start would take partial data for a finished seed.
+        delete_all_rows(Database(database_url, pool_size=1).engine)
+        raise
 
 
 @main.command("api")
@@ -60,6 +73,13 @@ def run_worker(database_url: str) -> None:
     create_worker(settings, build_fake_providers(settings)).worker_main(
         ["--quiet", "worker", "--beat", f"--schedule={schedule_path}", "--pool=solo"]
     )
+
+
+@main.command("simulate")
+@click.option("--port", default=DEFAULT_API_PORT)
+@click.pass_obj
+def simulate_workshops(database_url: str, port: int) -> None:
+    run_simulation(build_dev_settings(database_url, port))
 
 
 main()

@@ -1,15 +1,19 @@
 """Creates and drops the databases of the dev entry, the tests and the benchmark."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import NullPool, create_engine, make_url
+from sqlalchemy import Engine, NullPool, create_engine, make_url, text
 from sqlalchemy.schema import CreateSchema
 
 from dev.fakes import tables
 from pannio.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from pannio.core.migrations import upgrade_database
+from pannio.core.models import Base
 
 DEFAULT_DATABASE_URL = "postgresql:///pannio_dev"
 
@@ -54,3 +58,22 @@ def drop_database(database_url: str) -> None:
     identifier = sql.Identifier(str(make_url(database_url).database))
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
+
+
+def delete_all_rows(engine: Engine) -> None:
+    # One statement, so that foreign keys are checked only after every table is empty.
+    names = [*Base.metadata.tables, *tables.metadata.tables]
+    deletes = ", ".join(f"t{index} AS (DELETE FROM {name})" for index, name in enumerate(names))
+    with engine.begin() as connection:
+        connection.execute(text(f"WITH {deletes} SELECT 1"))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of `DATABASE_URL`."""
+    url = replace_database_name(get_dev_database_url(), f"pannio_test_{uuid4().hex[:12]}")
+    prepare_database(url)
+    try:
+        yield url
+    finally:
+        drop_database(url)

@@ -9,6 +9,7 @@ from pydantic import Field
 from dev.accounts import Account, AccountOptions, create_account
 from dev.environment import FakeProviders
 from dev.fakes.payments import LedgerEntry
+from dev.logins import DEV_LOGINS, DevLogin
 from pannio.core.dependencies import AppRuntime
 from pannio.core.pagination import Page
 from pannio.core.schemas import ApiModel
@@ -33,6 +34,11 @@ Fakes = Annotated[FakeProviders, Depends(get_fakes)]
 @router.post("/accounts", status_code=201)
 def create_dev_account(body: AccountOptions, runtime: AppRuntime) -> Account:
     return create_account(runtime, body)
+
+
+@router.get("/logins")
+def list_logins() -> Page[DevLogin]:
+    return Page(items=DEV_LOGINS)
 
 
 @router.get("/emails")

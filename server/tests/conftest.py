@@ -1,25 +1,19 @@
 from functools import partial
-from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, text
+from sqlalchemy import create_engine
 
 from dev.accounts import AccountOptions, create_account
 from dev.database import (
-    drop_database,
-    get_dev_database_url,
-    prepare_database,
-    replace_database_name,
+    delete_all_rows,
 )
 from dev.environment import build_dev_settings
-from dev.fakes import tables as fake_tables
 from dev.fakes.mail import FakeMailer
 from dev.fakes.payments import FakePaymentService
 from dev.fakes.push import FakePushSender
 from pannio.api import create_unconfigured_app
 from pannio.core.database import Database, parse_database_url
-from pannio.core.models import Base
 from pannio.core.runtime import Providers, Runtime
 from pannio.periodic_tasks import run_all_tasks
 from pannio.providers.storage import DiskStorage
@@ -31,10 +25,8 @@ from tests.support.ledger import get_reconciled_balances
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = replace_database_name(get_dev_database_url(), f"pannio_test_{uuid4().hex[:12]}")
-    prepare_database(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
@@ -47,11 +39,7 @@ def engine(database_url):
 
 @pytest.fixture
 def empty_database(engine):
-    # One statement, so that foreign keys are checked only after every table is empty.
-    tables = [*Base.metadata.tables, *fake_tables.metadata.tables]
-    deletes = ", ".join(f"t{index} AS (DELETE FROM {name})" for index, name in enumerate(tables))
-    with engine.begin() as connection:
-        connection.execute(text(f"WITH {deletes} SELECT 1"))
+    delete_all_rows(engine)
 
 
 @pytest.fixture

@@ -1,0 +1,1 @@
+"""Fictitious sample data for Berlin, created through the API with a backdated clock."""
