@@ -1,0 +1,1 @@
+"""Tests that run real server processes. Each directory has its own npm script."""
