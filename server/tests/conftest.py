@@ -6,6 +6,7 @@ from sqlalchemy import create_engine
 
 from dev.accounts import AccountOptions, create_account
 from dev.database import (
+    create_temporary_database,
     delete_all_rows,
 )
 from dev.environment import build_dev_settings
