@@ -1,12 +1,14 @@
 from datetime import datetime, timedelta
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import event, func, select
 
 from pannio.tracking.models import LocationPing
 from tests.support.client import read_json
 from tests.support.clock import START_TIME
+from tests.support.disputes import open_dispute
 from tests.support.jobs import build_position, create_booked_job, create_job_with_status
+from tests.support.sockets import drain_events
 
 
 @pytest.fixture
@@ -101,6 +103,32 @@ def test_older_ping_does_not_replace_a_newer_one(driver_client, workshop_client,
     read_json(send_ping(workshop_client, job_id, km_north=4, age_seconds=10))
 
     assert get_latest_ping(driver_client, job_id)["distanceKm"] == 2
+
+
+def test_only_newer_pings_are_broadcast(runtime, driver_client, workshop_client, job_id, send_ping):
+    with driver_client.connect_socket() as socket:
+        send_ping(workshop_client, job_id, km_north=3)
+        send_ping(workshop_client, job_id, km_north=4, age_seconds=10)
+        send_ping(workshop_client, job_id, km_north=2)
+
+        messages = drain_events(runtime, driver_client, socket)
+
+    assert [message["distanceKm"] for message in messages if message["type"] == "ping"] == [3, 2]
+
+
+def test_ping_takes_four_statements(runtime, workshop_client, job_id, send_ping):
+    calls = []
+    event.listen(runtime.database.engine, "before_cursor_execute", lambda *args: calls.append(args))
+
+    read_json(send_ping(workshop_client, job_id))
+
+    assert len(calls) == 4
+
+
+def test_ping_is_refused_after_a_dispute(driver_client, workshop_client, job_id, send_ping):
+    read_json(open_dispute(driver_client, job_id))
+
+    assert send_ping(workshop_client, job_id).json()["code"] == "action_not_allowed"
 
 
 @pytest.mark.parametrize("status", ["booked", "in_progress", "completed"])
