@@ -117,7 +117,7 @@ test('resubmitted case with a duplicate', async ({
   t,
 }) => {
   await createApplicant({ workshopName: LONG_WORKSHOP_NAME, status: 'suspended' });
-  const workshop = await createApplicant();
+  const workshop = await createApplicant(NEUKOELLN);
   await rejectApplication(reviewer, workshop.applicationId);
   const application = await submitRenewal(workshop, {
     name: LONG_WORKSHOP_NAME,
@@ -126,8 +126,12 @@ test('resubmitted case with a duplicate', async ({
   });
   const page = await openApp(reviewer, startFromPush({ applicationId: application.id }));
   await captureText(page, t('reviewer.possibleDuplicate'), 'review-case-resubmitted');
+  await captureText(page, t('reviewer.allServices'), 'review-case-changes');
   await captureText(page, t('reviewer.pinFar'), 'review-case-pin-far');
   await captureText(page, t('reviewer.decisions.certificate_rejected'), 'review-case-history');
+
+  await getVisibleText(page, t('reviewer.openMap')).click();
+  await captureText(page, t('reviewer.allServices'), 'review-case-map');
 });
 
 test('mechanic case until it is decided', async ({

@@ -23,12 +23,7 @@ from pannio.postcodes.queries import resolve_postcode
 from pannio.providers.storage import Storage
 from pannio.vehicles.schemas import VehicleRequest
 from pannio.vehicles.service import create_vehicle
-from pannio.workshops.models import (
-    MemberStatus,
-    ServiceCategory,
-    WorkshopMember,
-    WorkshopStatus,
-)
+from pannio.workshops.models import MemberStatus, ServiceCategory, WorkshopMember, WorkshopStatus
 
 TEST_PASSWORD = "pannio-dev-password"
 DEFAULT_VEHICLE = VehicleRequest(

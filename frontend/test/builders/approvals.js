@@ -49,6 +49,7 @@ export function buildApplicationCase(overrides) {
     postcodeCentre: { postcode: '12045', city: 'Berlin', lat: 52.486, lng: 13.439 },
     pinDistanceKm: 0.4,
     isPinPlausible: true,
+    previousPinDistanceKm: 0,
     previousDetails: BUSINESS_DETAILS,
     duplicates: [],
     decision: null,

@@ -49,6 +49,7 @@ def build_application_case(
 ) -> ApplicationCase:
     postcode_centre = resolve_postcode(application.postcode)
     pin_distance_km = compute_distance_km(postcode_centre, application)
+    previous_details = BusinessDetails.model_validate(application.previous_details)
     case = ApplicationCase(
         **dict(build_application_response(application, signer, now)),
         applicant_email=application.member.user.email,
@@ -57,7 +58,8 @@ def build_application_case(
         postcode_centre=postcode_centre,
         pin_distance_km=pin_distance_km,
         is_pin_plausible=pin_distance_km <= MAX_PLAUSIBLE_PIN_DISTANCE_KM,
-        previous_details=BusinessDetails.model_validate(application.previous_details),
+        previous_pin_distance_km=compute_distance_km(previous_details, application),
+        previous_details=previous_details,
         duplicates=list_duplicates(session, application.id),
         earlier_decisions=list_earlier_decisions(session, application),
         allowed_actions=[],

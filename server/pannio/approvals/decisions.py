@@ -37,7 +37,7 @@ def approve_application(
     notify_member(session, member, f"{application.kind}_application_approved", now)
     if application.kind is ApplicationKind.MECHANIC:
         notify_owner(session, member.workshop, "team_mechanic_approved", now)
-    else:
+    elif member.workshop.status is WorkshopStatus.APPROVED:
         dispatch_open_requests(session, member.workshop, now)
     return application
 
@@ -102,10 +102,7 @@ def apply_change(workshop: Workshop, application: Application) -> None:
     workshop.city = application.city
     workshop.lat = application.lat
     workshop.lng = application.lng
-    # A service that the owner removed while the application was pending stays removed.
-    removed_services = set(application.previous_details["services"]) - set(workshop.services)
-    remaining_services = [item for item in application.services if item not in removed_services]
-    workshop.services = remaining_services or application.services
+    workshop.services = application.services
 
 
 def replace_current_certificates(session: Session, application: Application, now: datetime) -> None:

@@ -20,7 +20,7 @@ def get_approval_subject(member: WorkshopMember) -> Workshop | WorkshopMember:
 
 
 def refresh_approval_expiry(session: Session, member: WorkshopMember) -> None:
-    """Call it, under the workshop's lock, after the certificates or the services changed."""
+    """Store when the first required certificate runs out. The caller holds the workshop's lock."""
     required_kinds = list_member_required_kinds(member)
     get_approval_subject(member).approval_expires_at = min(
         (

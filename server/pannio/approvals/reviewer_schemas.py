@@ -69,6 +69,7 @@ class ApplicationCase(ApplicationResponse):
     postcode_centre: Postcode
     pin_distance_km: float
     is_pin_plausible: bool
+    previous_pin_distance_km: float
     previous_details: BusinessDetails
     duplicates: list[DuplicateWarning]
     earlier_decisions: list[DecisionResponse]

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import any_, func, select
 from sqlalchemy.orm import Session, joinedload
 
 from pannio.approvals.decision_log import find_suspension
@@ -27,7 +27,8 @@ def list_workshop_cases(
     if search:
         # Searching applications also finds a workshop by a former name or by a mechanic.
         matching_ids = select(Application.workshop_id).where(build_search_filter(search))
-        statement = statement.where(Workshop.id.in_(matching_ids))
+        # With IN, the planner overestimates a rare prefix and reads every workshop in page order.
+        statement = statement.where(Workshop.id == any_(func.array(matching_ids.scalar_subquery())))
     workshops, next_cursor = fetch_page(
         session, statement, Workshop.created_at, page, descending=True
     )

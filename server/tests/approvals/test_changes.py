@@ -5,16 +5,13 @@ from tests.support.applications import (
     build_certificate,
     create_renewal,
     get_approval,
+    get_case,
     get_workshop_case,
     reject_application,
     resubmit_application,
 )
 from tests.support.client import read_json
-from tests.support.jobs import (
-    SERVICE_FIELDS,
-    create_job,
-    get_job,
-)
+from tests.support.jobs import SERVICE_FIELDS, build_position, create_job, get_job
 
 
 def get_profile(driver_client, workshop_client):
@@ -55,6 +52,13 @@ def test_change_keeps_a_radius_that_was_set_during_its_review(
     approve_application(reviewer_client, renaming_id)
 
     assert get_workshop_case(reviewer_client, workshop_client.workshop_id)["radiusKm"] == 7
+
+
+def test_case_states_how_far_the_pin_moved(workshop_client, reviewer_client):
+    application = read_json(resubmit_application(workshop_client, **build_position(km_north=3)))
+
+    case = get_case(reviewer_client, application["id"])
+    assert case["previousPinDistanceKm"] == pytest.approx(3, abs=0.01)
 
 
 def test_change_without_a_difference_is_refused(workshop_client):

@@ -18,10 +18,7 @@ from tests.support.applications import (
     request_approval,
 )
 from tests.support.client import read_json
-from tests.support.jobs import (
-    create_job,
-    get_job,
-)
+from tests.support.jobs import create_job, get_job
 from tests.support.notifications import list_notifications, register_device
 
 

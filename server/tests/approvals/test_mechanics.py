@@ -9,10 +9,7 @@ from tests.support.applications import (
     submit_application,
 )
 from tests.support.client import read_json
-from tests.support.jobs import (
-    create_job,
-    submit_offer,
-)
+from tests.support.jobs import create_job, submit_offer
 from tests.support.notifications import list_notification_kinds
 
 

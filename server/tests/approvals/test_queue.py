@@ -1,13 +1,8 @@
 import pytest
 
-from tests.support.applications import (
-    approve_application,
-    get_case,
-)
+from tests.support.applications import approve_application, get_case
 from tests.support.client import read_json
-from tests.support.jobs import (
-    build_position,
-)
+from tests.support.jobs import build_position
 
 
 def get_queue(reviewer_client, **params):

@@ -50,6 +50,10 @@ def test_submission_normalises_typed_values(applicant_client):
     assert application.items() >= expected.items()
 
 
+def test_address_that_grows_when_normalised_is_accepted(applicant_client):
+    assert submit_application(applicant_client, address="\N{SQUARE KIROMEETORU}" * 120).is_success
+
+
 def test_submission_notifies_reviewers(applicant_client, reviewer_client):
     application = create_application(applicant_client)
 

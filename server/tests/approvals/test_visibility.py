@@ -4,10 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from pannio.workshops.models import Workshop
-from tests.support.applications import (
-    approve_application,
-    create_application,
-)
+from tests.support.applications import approve_application, create_application
 from tests.support.client import read_json
 from tests.support.clock import START_TIME
 from tests.support.jobs import (

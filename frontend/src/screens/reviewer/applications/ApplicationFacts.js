@@ -3,7 +3,8 @@ import { AppText, Icon, KeyValueRow, ListCard, Row } from '../../../components/u
 import { useTranslation } from '../../../i18n';
 import { colors } from '../../../theme/tokens';
 import { formatKilometres } from '../../../utils/numberFormat';
-import { formatAddress, formatServicesAndRadius } from '../../../utils/reviewLabels';
+import { formatAddress, formatServices } from '../../../utils/reviewLabels';
+import { joinDetails } from '../../../utils/text';
 
 export default function ApplicationFacts({ application }) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export default function ApplicationFacts({ application }) {
       </KeyValueRow>
       <KeyValueRow
         label={t('reviewer.fields.services')}
-        value={formatServicesAndRadius(application)}
+        value={joinDetails(formatServices(application), formatKilometres(application.radiusKm))}
       />
     </ListCard>
   );

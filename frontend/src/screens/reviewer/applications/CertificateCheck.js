@@ -52,13 +52,15 @@ export default function CertificateCheck({
           <DocumentPreview media={certificate.media} title={title} />
           <Column gap="xs">
             <AppText variant="captionStrong">{statedDetails}</AppText>
-            <AppText variant="caption" isMuted>
-              {t(`reviewer.checks.${kind}`, {
-                name,
-                applicantName,
-                address: formatAddress(application),
-              })}
-            </AppText>
+            {isCheckable && (
+              <AppText variant="caption" isMuted>
+                {t(`reviewer.checks.${kind}`, {
+                  name,
+                  applicantName,
+                  address: formatAddress(application),
+                })}
+              </AppText>
+            )}
           </Column>
           {certificate.verdict === 'rejected' && (
             <RejectionNotice reasonCode={certificate.reasonCode} reason={certificate.reason} />

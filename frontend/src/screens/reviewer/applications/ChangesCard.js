@@ -1,7 +1,8 @@
-import { View } from 'react-native';
 import { AppText, Card } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { getCertificateTitle } from '../../../utils/certificateLabels';
+import { formatKilometres } from '../../../utils/numberFormat';
+import ChangeItem from './ChangeItem';
 import { listChangedDetails } from './changes';
 
 /** What differs from the approved values or the last submission. A first application has none. */
@@ -12,33 +13,35 @@ export default function ChangesCard({ application }) {
 
   const changedDetails = listChangedDetails(application);
   const newCertificates = application.certificates.filter((certificate) => certificate.isNew);
+  const isPinMoved = application.previousPinDistanceKm > 0;
   return (
     <Card variant="tinted">
       <AppText role="heading" variant="heading">
         {isChange ? t('reviewer.requestedChanges') : t('reviewer.changesSinceSubmission')}
       </AppText>
       {changedDetails.map(({ field, before, after }) => (
-        <View key={field}>
-          <AppText variant="captionStrong" isMuted>
-            {t(`reviewer.fields.${field}`)}
-          </AppText>
-          <AppText variant="bodyStrong">{after || t('reviewer.noValue')}</AppText>
-          <AppText variant="caption" isMuted>
-            {t('reviewer.previousValue', { value: before || t('reviewer.noValue') })}
-          </AppText>
-        </View>
+        <ChangeItem
+          key={field}
+          label={t(`reviewer.fields.${field}`)}
+          value={after || t('reviewer.noValue')}
+          note={t('reviewer.previousValue', { value: before || t('reviewer.noValue') })}
+        />
       ))}
-      {newCertificates.length > 0 && (
-        <View>
-          <AppText variant="captionStrong" isMuted>
-            {t('reviewer.newDocumentCount', { count: newCertificates.length })}
-          </AppText>
-          <AppText variant="bodyStrong">
-            {newCertificates.map(getCertificateTitle).join(', ')}
-          </AppText>
-        </View>
+      {isPinMoved && (
+        <ChangeItem
+          label={t('reviewer.fields.pin')}
+          value={t('reviewer.pinMoved', {
+            distance: formatKilometres(application.previousPinDistanceKm),
+          })}
+        />
       )}
-      {changedDetails.length === 0 && newCertificates.length === 0 && (
+      {newCertificates.length > 0 && (
+        <ChangeItem
+          label={t('reviewer.newDocumentCount', { count: newCertificates.length })}
+          value={newCertificates.map(getCertificateTitle).join(', ')}
+        />
+      )}
+      {changedDetails.length === 0 && !isPinMoved && newCertificates.length === 0 && (
         <AppText isMuted>{t('reviewer.nothingNew')}</AppText>
       )}
     </Card>

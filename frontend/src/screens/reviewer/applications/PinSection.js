@@ -1,37 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { adapters } from '../../../adapters';
-import IconMarker from '../../../components/map/IconMarker';
-import PositionMarker from '../../../components/map/PositionMarker';
 import { ListCard, ListRow, Notice, Section } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { openMapsApp } from '../../../utils/externalApps';
+import PinMap from './PinMap';
 
-/** The applicant's pin, joined by a line to the centre of their postcode. */
 export default function PinSection({ application }) {
   const { t } = useTranslation();
-  const pin = { lat: application.lat, lng: application.lng };
-  const centre = { lat: application.postcodeCentre.lat, lng: application.postcodeCentre.lng };
-  const centreLabel = t('reviewer.postcodeCentre', { postcode: application.postcode });
-  const markers = [
-    { id: 'postcode', ...centre, label: centreLabel, element: <PositionMarker /> },
-    { id: 'pin', ...pin, label: application.name, element: <IconMarker icon="construct" /> },
-  ];
-
+  const navigation = useNavigation();
   return (
     <Section title={t('reviewer.fields.pin')}>
       {!application.isPinPlausible && <Notice tone="warning" message={t('reviewer.pinFar')} />}
       <ListCard>
-        <adapters.MapView
-          fitTo={[pin, centre]}
-          markers={markers}
-          line={[pin, centre]}
-          style={styles.map}
-        />
+        <PinMap application={application} style={styles.map} />
         <ListRow
           icon="map"
-          title={t('reviewer.openInMaps')}
-          subtitle={centreLabel}
-          onPress={() => openMapsApp(pin)}
+          title={t('reviewer.openMap')}
+          subtitle={t('reviewer.postcodeCentre', { postcode: application.postcode })}
+          onPress={() => navigation.navigate('ApplicationPin', { application })}
         />
       </ListCard>
     </Section>

@@ -1,3 +1,7 @@
 import ApplicationCaseScreen from './ApplicationCaseScreen';
+import PinScreen from './PinScreen';
 
-export const applicationReviewRoutes = { ApplicationCase: ApplicationCaseScreen };
+export const applicationReviewRoutes = {
+  ApplicationCase: ApplicationCaseScreen,
+  ApplicationPin: PinScreen,
+};

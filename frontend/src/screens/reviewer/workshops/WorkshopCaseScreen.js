@@ -13,7 +13,8 @@ import {
 import { useDecisions, useWorkshopCase } from '../../../hooks/approvalHooks';
 import { useTranslation } from '../../../i18n';
 import { formatDate } from '../../../utils/dateFormat';
-import { formatAddress, formatServicesAndRadius } from '../../../utils/reviewLabels';
+import { formatKilometres } from '../../../utils/numberFormat';
+import { formatAddress, formatServices } from '../../../utils/reviewLabels';
 import DecisionLog from './DecisionLog';
 import MemberDocuments from './MemberDocuments';
 import SuspensionFooter from './SuspensionFooter';
@@ -44,10 +45,12 @@ export default function WorkshopCaseScreen({ route }) {
         />
       )}
       <ListCard>
+        <KeyValueRow label={t('reviewer.fields.name')} value={workshop.name} />
         <KeyValueRow label={t('reviewer.fields.address')} value={formatAddress(workshop)} />
+        <KeyValueRow label={t('reviewer.fields.services')} value={formatServices(workshop)} />
         <KeyValueRow
-          label={t('reviewer.fields.services')}
-          value={formatServicesAndRadius(workshop)}
+          label={t('reviewer.fields.radius')}
+          value={formatKilometres(workshop.radiusKm)}
         />
       </ListCard>
       {(owner.certificates.length > 0 || owner.pendingApplicationId !== null) && (
@@ -70,7 +73,6 @@ export default function WorkshopCaseScreen({ route }) {
               <ListRow
                 left={<Avatar name={employee.name} />}
                 title={employee.name}
-                subtitle={employee.email}
                 right={<ApprovalStatusBadge status={employee.status} />}
               />
             </MemberDocuments>
