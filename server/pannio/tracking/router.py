@@ -7,6 +7,7 @@ from pannio.core.dependencies import CurrentTime, DatabaseSession
 from pannio.core.events import PingEvent
 from pannio.jobs.dependencies import VisibleJob
 from pannio.tracking import service
+from pannio.tracking.queries import list_tracked_job_ids
 from pannio.tracking.schemas import PingRequest, TrackedJobs
 
 router = APIRouter(tags=["tracking"])
@@ -16,7 +17,7 @@ router = APIRouter(tags=["tracking"])
 def get_tracked_jobs(
     mechanic: CurrentWorkshopUser, session: DatabaseSession, now: CurrentTime
 ) -> TrackedJobs:
-    return TrackedJobs(job_ids=service.list_tracked_job_ids(session, mechanic.id), server_time=now)
+    return TrackedJobs(job_ids=list_tracked_job_ids(session, mechanic.id), server_time=now)
 
 
 @router.post("/jobs/{job_id}/pings")

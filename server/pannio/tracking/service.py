@@ -2,84 +2,49 @@ import math
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from pannio.accounts.models import User
-from pannio.core.distance import Position, compute_distance_km
+from pannio.core.distance import compute_distance_km
 from pannio.core.errors import NotFoundError
 from pannio.core.events import PingEvent, publish_event
 from pannio.jobs.access import JobAccess, get_job_access
 from pannio.jobs.errors import ActionNotAllowedError
-from pannio.jobs.models import Job, JobStatus
+from pannio.jobs.models import JobStatus
 from pannio.offers.models import Offer
 from pannio.tracking.models import LocationPing
+from pannio.tracking.queries import lock_drive, upsert_ping
 from pannio.tracking.schemas import PingRequest
-from pannio.workshops.models import Workshop
 
 # Avoids a division by zero, and a full ETA for a mechanic who starts next to the vehicle.
 MIN_TOTAL_DISTANCE_KM = 0.5
-
-
-def build_tracked_filter(mechanic_id: UUID) -> ColumnElement[bool]:
-    return and_(Job.mechanic_id == mechanic_id, Job.status == JobStatus.EN_ROUTE)
-
-
-def list_tracked_job_ids(session: Session, mechanic_id: UUID) -> list[UUID]:
-    statement = select(Job.id).where(build_tracked_filter(mechanic_id)).order_by(Job.created_at)
-    return list(session.scalars(statement))
 
 
 def record_ping(
     session: Session, job_id: UUID, mechanic: User, request: PingRequest, now: datetime
 ) -> PingEvent | None:
     """Store and broadcast `request`. Return None if the stored ping is at least as recent."""
-    # The shared lock keeps a ping from being broadcast after the job has left `en_route`.
-    drive = session.execute(
-        select(Job.driver_id, Job.lat, Job.lng, Workshop.lat, Workshop.lng, Offer.eta_min)
-        .join(Job.workshop)
-        .join(Offer, Offer.id == Job.accepted_offer_id)
-        .where(Job.id == job_id, build_tracked_filter(mechanic.id))
-        .with_for_update(of=Job, read=True)
-    ).one_or_none()
+    drive = lock_drive(session, job_id, mechanic.id)
     if drive is None:
+        # A caller who may not see the job gets a 404 here.
         job = get_job_access(session, job_id, mechanic, now).job
         raise ActionNotAllowedError(f"user_id={mechanic.id} is not en route to job_id={job.id}")
-    driver_id, job_lat, job_lng, workshop_lat, workshop_lng, offered_eta_min = drive
-    destination = Position(job_lat, job_lng)
-    origin = Position(workshop_lat, workshop_lng)
-    ping = upsert_ping(session, job_id, request, origin, destination, now)
-    if ping is None:
-        return None
-    event = build_ping_event(ping, offered_eta_min)
-    publish_event(session, [driver_id, mechanic.id], event)
-    return event
-
-
-def upsert_ping(
-    session: Session,
-    job_id: UUID,
-    request: PingRequest,
-    origin: Position,
-    destination: Position,
-    now: datetime,
-) -> LocationPing | None:
-    distance_km = compute_distance_km(request, destination)
-    at = min(request.at, now)
-    values = {"lat": request.lat, "lng": request.lng, "at": at, "distance_km": distance_km}
-    total_km = max(distance_km, compute_distance_km(origin, destination), MIN_TOTAL_DISTANCE_KM)
-    updated_total_km = func.greatest(LocationPing.total_distance_km, total_km)
-    return session.scalar(
-        insert(LocationPing)
-        .values(job_id=job_id, total_distance_km=total_km, **values)
-        .on_conflict_do_update(
-            index_elements=[LocationPing.job_id],
-            set_={**values, "total_distance_km": updated_total_km},
-            where=LocationPing.at < at,
-        )
-        .returning(LocationPing)
+    distance_km = compute_distance_km(request, drive.destination)
+    workshop_distance_km = compute_distance_km(drive.origin, drive.destination)
+    ping = LocationPing(
+        job_id=job_id,
+        lat=request.lat,
+        lng=request.lng,
+        at=min(request.at, now),
+        distance_km=distance_km,
+        total_distance_km=max(distance_km, workshop_distance_km, MIN_TOTAL_DISTANCE_KM),
     )
+    stored_ping = upsert_ping(session, ping)
+    if stored_ping is None:
+        return None
+    event = build_ping_event(stored_ping, drive.offered_eta_min)
+    publish_event(session, [drive.driver_id, mechanic.id], event)
+    return event
 
 
 def find_latest_ping(session: Session, access: JobAccess) -> PingEvent | None:
