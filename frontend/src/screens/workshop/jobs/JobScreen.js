@@ -1,5 +1,6 @@
 import { PlaceholderScreen } from '../../../components/ui';
 import { useJob } from '../../../hooks/jobHooks';
+import { useStatusAnnouncement } from '../../../hooks/useStatusAnnouncement';
 import { useTranslation } from '../../../i18n';
 import { useCurrentUser } from '../../../stores/loginStore';
 import BookedJob from './booked/BookedJob';
@@ -13,6 +14,8 @@ export default function JobScreen({ route }) {
   const user = useCurrentUser();
   const query = useJob(jobId);
   const job = query.data;
+  // A lost request has the status "booked", which would be announced as if it were won.
+  useStatusAnnouncement(job?.isLost ? undefined : job);
 
   if (!job) return <PlaceholderScreen title={t('workshopJobs.job.title')} query={query} />;
   // A notification can swap `jobId` in place, and typed input must not carry over to another job.

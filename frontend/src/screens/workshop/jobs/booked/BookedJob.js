@@ -10,8 +10,8 @@ import { formatDay } from '../../../../utils/dateFormat';
 import { getJobTitle, getVehicleName } from '../../../../utils/jobLabels';
 import { joinDetails } from '../../../../utils/text';
 import JobReviewSection from '../../../driver/reviews/JobReviewSection';
+import DriverRequestCard from '../DriverRequestCard';
 import ArrivedButton from '../driving/ArrivedButton';
-import JobRequestCard from '../JobRequestCard';
 import CancelJobButton from './CancelJobButton';
 import JobLocationCard from './JobLocationCard';
 import NextStepCard from './NextStepCard';
@@ -50,7 +50,7 @@ export default function BookedJob({ job, onRefresh }) {
     >
       {job.disputedAt ? <JobDisputeSection job={job} /> : <NextStepCard job={job} />}
       <JobReviewSection job={job} />
-      <JobRequestCard job={job} />
+      <DriverRequestCard job={job} />
       {TRAVEL_STATUSES.includes(job.status) && <JobLocationCard job={job} />}
       <CompletionCard job={job} />
       <ListCard>

@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { adapters } from '../../../../adapters';
+import IconMarker from '../../../../components/map/IconMarker';
 import { ListCard, ListRow } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
+import { getVehicleName } from '../../../../utils/jobLabels';
 import { formatKilometres } from '../../../../utils/numberFormat';
 import NavigateButton from '../driving/NavigateButton';
-import { buildVehicleMarker } from '../driving/vehicleMarker';
 
 const MAP_SPAN_KM = 1.5;
+const MARKER_ELEMENT = <IconMarker icon="car-sport" tone="emergency" hasHalo />;
 
 export default function JobLocationCard({ job }) {
   const { t } = useTranslation();
-  const marker = buildVehicleMarker(job);
+  const { id, lat, lng, vehicle } = job;
+  const marker = { id, lat, lng, label: getVehicleName(vehicle), element: MARKER_ELEMENT };
   return (
     <ListCard>
       <adapters.MapView

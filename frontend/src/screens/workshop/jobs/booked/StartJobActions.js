@@ -5,7 +5,6 @@ import { useLocationPermission } from '../../../../hooks/useLocationPermission';
 import { useTranslation } from '../../../../i18n';
 import { applyJobAction } from '../../../../services/jobService';
 import { countDaysUntil } from '../../../../utils/dateFormat';
-import { playSuccessHaptic } from '../../../../utils/haptics';
 import StartJobSheet from './StartJobSheet';
 
 /** "Start driving", and for a service job also "Start work" for work in the shop. */
@@ -15,7 +14,6 @@ export default function StartJobActions({ job }) {
   const [unconfirmedAction, setUnconfirmedAction] = useState(null);
   const mutation = useJobMutation(job.id, {
     mutationFn: (action) => applyJobAction(job.id, action),
-    onSuccess: playSuccessHaptic,
   });
   const actions = ['start_driving', 'start_work'].filter((action) =>
     job.allowedActions.includes(action),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import ChatButton from '../../../../components/chat/ChatButton';
+import TrackingMap from '../../../../components/job/TrackingMap';
 import LicencePlate from '../../../../components/LicencePlate';
 import {
   AppText,
@@ -17,7 +18,6 @@ import { formatDeadline } from '../../../../utils/dateLabels';
 import { getVehicleName } from '../../../../utils/jobLabels';
 import { formatCents } from '../../../../utils/numberFormat';
 import ArrivedButton from './ArrivedButton';
-import DriveMap from './DriveMap';
 import NavigateButton from './NavigateButton';
 import RemainingDistance from './RemainingDistance';
 import SharingNotice from './SharingNotice';
@@ -36,7 +36,7 @@ export default function OnTheWay({ job }) {
   );
 
   return (
-    <MapScreen map={<DriveMap job={job} />} controls={controls}>
+    <MapScreen map={<TrackingMap job={job} mechanicIcon="navigate" />} controls={controls}>
       <Row wrap gap="sm" justify="space-between">
         <View style={styles.progress}>
           <RemainingDistance jobId={job.id} />

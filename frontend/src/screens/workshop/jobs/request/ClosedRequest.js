@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState, ListCard, Screen } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
-import JobRequestCard from '../JobRequestCard';
+import DriverRequestCard from '../DriverRequestCard';
 import RequestHeader from './RequestHeader';
 
 // A request that is lost while still `requested` has moved out of the workshop's reach.
@@ -33,7 +33,7 @@ export default function ClosedRequest({ job, onRefresh }) {
           message={t(`workshopJobs.closedMessages.${job.status}`)}
         />
       </ListCard>
-      <JobRequestCard job={job} />
+      <DriverRequestCard job={job} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { showToast } from '../../../../stores/toastStore';
 import { applyFieldErrors } from '../../../../utils/forms';
 import { playSuccessHaptic } from '../../../../utils/haptics';
 import { formatCents } from '../../../../utils/numberFormat';
-import JobRequestCard from '../JobRequestCard';
+import DriverRequestCard from '../DriverRequestCard';
 import EtaFields from './EtaFields';
 import { buildFormValues, buildOfferRequest } from './offerValues';
 import PriceFields from './PriceFields';
@@ -59,7 +59,7 @@ export default function OfferForm({ job, onSent }) {
           })}
         />
       )}
-      <JobRequestCard job={job} />
+      <DriverRequestCard job={job} />
       <PriceFields form={form} />
       {job.type === 'emergency' ? (
         <EtaFields control={form.control} />

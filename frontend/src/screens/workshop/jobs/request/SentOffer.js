@@ -5,7 +5,7 @@ import { useTranslation } from '../../../../i18n';
 import { formatDayAndTime } from '../../../../utils/dateFormat';
 import { formatDeadline } from '../../../../utils/dateLabels';
 import { formatMinutes } from '../../../../utils/numberFormat';
-import JobRequestCard from '../JobRequestCard';
+import DriverRequestCard from '../DriverRequestCard';
 import RequestHeader from './RequestHeader';
 import WithdrawOfferButton from './WithdrawOfferButton';
 
@@ -45,7 +45,7 @@ export default function SentOffer({ job, offer, onRefresh }) {
           />
         }
       />
-      <JobRequestCard job={job} />
+      <DriverRequestCard job={job} />
     </Screen>
   );
 }
