@@ -78,9 +78,8 @@ test('offline text arrives once and in order after a lost response and a reload'
   await page.context().setOffline(false);
   await expect.poll(listTexts).toEqual(['First']);
 
-  await page.goto('about:blank');
+  await page.reload();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.goto('/');
 
   await expect.poll(listTexts).toEqual(['Second', 'First']);
 });
