@@ -1,5 +1,6 @@
 import { getVisibleText, pressButton } from '../support/actions';
 import { fillCertificate, pressRow } from '../support/applicant';
+import { approveApplication, submitRenewal } from '../support/applications';
 import { expect, test } from '../support/fixtures';
 import { buildFutureTime } from '../support/jobs';
 import { LONG_WORKSHOP_NAME } from '../support/longValues';
@@ -47,9 +48,8 @@ test('renewal of an expiring certificate', async ({ createAccount, openApp, capt
   await expect(getVisibleText(page, t('approval.messages.rejected'))).toBeVisible();
   await captureScreen(page, 'approval-change-rejected');
 
-  await pressButton(page, t('approval.discardChange'));
-  await pressButton(page, t('common.discard'));
-  await getVisibleText(page, t('approval.titles.approved')).scrollIntoViewIfNeeded();
+  await approveApplication(reviewer, (await submitRenewal(owner)).id);
+  await expect(getVisibleText(page, t('approval.messages.approved'))).toBeVisible();
   await captureScreen(page, 'approval-approved');
 });
 

@@ -1,33 +1,27 @@
 import { buildPage, mockApi } from '../mockApi';
+import { buildCertificate } from './approvals';
 import { buildMedia } from './media';
 import { buildMembership, buildOwnWorkshop } from './membership';
 
 const WORKSHOP_KINDS = ['business_registration', 'liability_insurance', 'qualification'];
 
-export const NO_MEMBERSHIP = {
+const NO_MEMBERSHIP = {
   workshop: null,
   member: null,
   invitations: [],
-  formerWorkshopName: null,
+  wasRemoved: false,
 };
 
 /** The verified certificates of a workshop. `insuranceOverrides` apply to its insurance. */
 export function buildCertificates(insuranceOverrides) {
-  return WORKSHOP_KINDS.map((kind) => ({
-    id: kind,
-    kind,
-    title: kind,
-    issuedOn: '2019-03-03',
-    expiresOn: null,
-    verdict: 'verified',
-    reasonCode: null,
-    reason: '',
-    isRequired: true,
-    isExpired: false,
-    isExpiringSoon: false,
-    media: buildMedia({ id: `${kind}-file`, kind: 'pdf', fileName: `${kind}.pdf` }),
-    ...(kind === 'liability_insurance' && { expiresOn: '2099-12-31', ...insuranceOverrides }),
-  }));
+  return WORKSHOP_KINDS.map((kind) =>
+    buildCertificate({
+      kind,
+      verdict: 'verified',
+      media: buildMedia({ id: `${kind}-file`, kind: 'pdf', fileName: `${kind}.pdf` }),
+      ...(kind === 'liability_insurance' && { expiresOn: '2099-12-31', ...insuranceOverrides }),
+    }),
+  );
 }
 
 export function buildApplication(overrides) {

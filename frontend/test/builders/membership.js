@@ -32,6 +32,6 @@ export function buildMembership({ workshop, member } = {}) {
       ...member,
     },
     invitations: [],
-    formerWorkshopName: null,
+    wasRemoved: false,
   };
 }

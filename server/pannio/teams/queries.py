@@ -77,11 +77,8 @@ def lock_owned_workshop(session: Session, workshop_id: UUID, owner_id: UUID) -> 
     return lock_workshop(session, workshop_id)
 
 
-def find_former_workshop_name(session: Session, user_id: UUID) -> str | None:
-    return session.scalar(
-        select(Workshop.name)
-        .join(WorkshopMember)
-        .where(WorkshopMember.user_id == user_id)
-        .order_by(WorkshopMember.created_at.desc())
-        .limit(1)
+def has_removed_membership(session: Session, user_id: UUID) -> bool:
+    statement = select(WorkshopMember.id).where(
+        WorkshopMember.user_id == user_id, WorkshopMember.status == MemberStatus.REMOVED
     )
+    return session.scalar(statement.limit(1)) is not None

@@ -44,7 +44,7 @@ class MembershipResponse(ApiModel):
     member: OwnMember | None = None
     # The next two are set only while the caller is a member of no workshop.
     invitations: list[ReceivedInvitation] = []
-    former_workshop_name: str | None = None
+    was_removed: bool = False
 
 
 class WorkshopSettingsRequest(ApiModel):

@@ -27,7 +27,7 @@ def build_membership(session: Session, user: User, now: datetime) -> MembershipR
     invitations = queries.list_received_invitations(session, user.email, now)
     return MembershipResponse(
         invitations=[ReceivedInvitation.model_validate(row) for row in invitations],
-        former_workshop_name=queries.find_former_workshop_name(session, user.id),
+        was_removed=queries.has_removed_membership(session, user.id),
     )
 
 

@@ -52,7 +52,7 @@ def test_removed_mechanic_keeps_an_account_without_workshop(workshop_client, emp
 
     membership = get_membership(employee_client)
     assert membership["workshop"] is None
-    assert membership["formerWorkshopName"] == "Kfz-Service Spreetal"
+    assert membership["wasRemoved"] is True
 
 
 def test_removed_mechanic_is_told_by_email(

@@ -14,7 +14,7 @@ def test_account_without_workshop_has_empty_membership(invitee_client):
         "workshop": None,
         "member": None,
         "invitations": [],
-        "formerWorkshopName": None,
+        "wasRemoved": False,
     }
 
 

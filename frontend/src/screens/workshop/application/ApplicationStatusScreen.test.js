@@ -119,6 +119,25 @@ test('returns to the approved details when a rejected change is discarded', asyn
   expect(await screen.findByText('You are approved')).toBeOnTheScreen();
 });
 
+test('leads from an approval to Home', async () => {
+  mockApplicant();
+  const { onNavigate } = await renderStatus();
+
+  await pressButton('See requests');
+
+  expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Home' });
+});
+
+test('asks a closed workshop for no document', async () => {
+  const membership = buildMembership({ workshop: { status: 'closed' } });
+  mockApplicant({ membership, allowedApplicationKind: null });
+
+  await renderStatus();
+
+  await screen.findByText('The workshop is closed');
+  expect(screen.queryByText('DOCUMENTS')).toBeNull();
+});
+
 test('shows the reason for a suspension', async () => {
   mockApplicant({
     membership: buildMembership({ workshop: { status: 'suspended' } }),
@@ -157,7 +176,7 @@ test('accepts an invitation', async () => {
 });
 
 test('tells a removed mechanic that they keep their account', async () => {
-  mockNewApplicant({ formerWorkshopName: 'Kfz-Service Spreetal' });
+  mockNewApplicant({ wasRemoved: true });
 
   await renderStatus();
 

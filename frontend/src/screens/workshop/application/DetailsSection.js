@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, KeyValueRow, ListCard, Section } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { formatAddress, formatServices } from './detailLabels';
+import { formatAddress, formatServices } from '../../../utils/reviewLabels';
 
 /** The details among `values` that a reviewer checks, and the way to change them. */
 export default function DetailsSection({ title, values, applicant: { application, allowedKind } }) {
@@ -11,7 +11,10 @@ export default function DetailsSection({ title, values, applicant: { application
     <Section title={title}>
       <ListCard>
         <KeyValueRow label={t('application.name')} value={values.name} />
-        <KeyValueRow label={t('application.steps.address')} value={formatAddress(values)} />
+        <KeyValueRow
+          label={t('application.steps.address')}
+          value={formatAddress({ ...values, ...values.pin })}
+        />
         <KeyValueRow label={t('application.steps.services')} value={formatServices(values)} />
       </ListCard>
       {allowedKind !== null && (

@@ -15,7 +15,7 @@ export default function WorkshopProfileRows() {
   return (
     <Section title={t('workshopSettings.section')}>
       <ListCard>
-        {member.isOwner && (
+        {member.isOwner && workshop.status !== 'closed' && (
           <ListRow
             icon="business"
             title={t('workshopSettings.title')}

@@ -4,15 +4,18 @@ import { useTranslation } from '../../../../i18n';
 import { useApplicant } from '../useApplicant';
 import ApplicationSteps from './ApplicationSteps';
 
+const FORM_KINDS = ['initial', 'change'];
+
 /** The steps of a first application, a resubmission and a change. */
 export default function ApplicationFormScreen({ navigation }) {
   const { t } = useTranslation();
   const { applicant, query } = useApplicant();
-  const isSubmitted = applicant?.allowedKind === null;
+  // After a submission, also one from another device, there is nothing left to edit.
+  const isFinished = Boolean(applicant) && !FORM_KINDS.includes(applicant.allowedKind);
 
   useEffect(() => {
-    if (isSubmitted) navigation.pop();
-  }, [isSubmitted, navigation]);
+    if (isFinished) navigation.pop();
+  }, [isFinished, navigation]);
 
   if (!applicant) return <PlaceholderScreen title={t('approval.title')} query={query} />;
   return <ApplicationSteps applicant={applicant} />;

@@ -1,7 +1,7 @@
 import { FormField } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 
-// The server normalises and checks the number. This names the most common mistake while typing.
+// The server normalises and checks the number. This rule names the most common mistake.
 const PHONE_RULES = { validate: (text) => !/^[\s(]*[1-9]/.test(text) || 'area_code_missing' };
 
 /** The description and phone number, which change without a review. */

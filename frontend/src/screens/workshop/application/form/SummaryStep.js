@@ -1,8 +1,8 @@
 import { ListCard, ListRow, Notice, Section } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { formatKilometres } from '../../../../utils/numberFormat';
+import { formatAddress, formatServices } from '../../../../utils/reviewLabels';
 import { joinDetails } from '../../../../utils/text';
-import { formatAddress, formatServices } from '../detailLabels';
 import DocumentList from '../documents/DocumentList';
 import OptionalDocuments from '../documents/OptionalDocuments';
 import { useDocuments } from '../documents/useDocuments';
@@ -28,7 +28,10 @@ export default function SummaryStep({ applicant, step }) {
     {
       name: 'address',
       icon: 'location',
-      text: joinDetails(formatAddress(values), isInitial && formatKilometres(values.radiusKm)),
+      text: joinDetails(
+        formatAddress({ ...values, ...values.pin }),
+        isInitial && formatKilometres(values.radiusKm),
+      ),
     },
     { name: 'services', icon: 'construct', text: formatServices(values) },
   ];

@@ -20,13 +20,13 @@ import ReceivedInvitationCard from './ReceivedInvitationCard';
 
 /** The first screen of an account without a workshop: apply, or answer an invitation. */
 export default function ApplicationStart({ applicant, onRefresh }) {
-  const { invitations, formerWorkshopName, changedFields } = applicant;
+  const { invitations, wasRemoved, changedFields } = applicant;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const email = useCurrentUser()?.email;
   const unreadCount = useUnreadNotificationCount();
   const isInvited = invitations.length > 0;
-  const stateWithoutInvitation = formerWorkshopName === null ? 'new' : 'removed';
+  const stateWithoutInvitation = wasRemoved ? 'removed' : 'new';
   const state = isInvited ? 'invited' : stateWithoutInvitation;
   const startLabel = state === 'new' ? t('application.start') : t('application.startOwn');
 

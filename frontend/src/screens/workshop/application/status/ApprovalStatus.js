@@ -1,4 +1,5 @@
-import { Badge, Screen, Section } from '../../../../components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { Badge, Button, Screen, Section } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { hasPassedApproval } from '../../../../utils/membership';
 import LeaveWorkshopButton from '../../settings/LeaveWorkshopButton';
@@ -19,47 +20,60 @@ const STATUS_TONES = {
   approved: 'success',
   rejected: 'error',
   suspended: 'error',
+  closed: 'neutral',
 };
 
-function getStatus(applicant) {
-  const { member, application } = applicant;
+function getStatus({ member, application }, restriction) {
+  if (restriction === 'closed') return 'closed';
   if (member.status === 'pending' && !application) return 'incomplete';
-  return member.status === 'approved' && getRestriction(applicant) ? 'suspended' : member.status;
+  return member.status === 'approved' && restriction ? 'suspended' : member.status;
 }
 
 /** A member's approval: what has happened, what is missing, and the way to supply it. */
 export default function ApprovalStatus({ applicant, onRefresh }) {
-  const { workshop, member, application, allowedKind, changedFields } = applicant;
+  const { workshop, member, application, allowedKind, values, changedFields } = applicant;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const documents = useDocuments(applicant);
-  const status = getStatus(applicant);
   const restriction = getRestriction(applicant);
+  const status = getStatus(applicant, restriction);
   const hasPassed = hasPassedApproval(applicant);
-  const hasDraft =
-    Boolean(allowedKind) && (!hasPassed || Boolean(application) || changedFields.length > 0);
+  const isInProgress = !hasPassed || application !== null || changedFields.length > 0;
+  const hasDraft = isInProgress && allowedKind !== null;
+
+  function renderFooter() {
+    if (hasDraft) return <SubmitFooter applicant={applicant} documents={documents} />;
+    if (isInProgress || restriction) return null;
+    const openHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+    return <Button variant="secondary" label={t('approval.seeRequests')} onPress={openHome} />;
+  }
 
   return (
     <Screen
       title={hasPassed ? t('approval.approvedTitle') : t('approval.title')}
       subtitle={workshop.name}
       headerRight={<Badge tone={STATUS_TONES[status]} label={t(`approval.statuses.${status}`)} />}
-      footer={hasDraft && <SubmitFooter applicant={applicant} documents={documents} />}
+      footer={renderFooter()}
       onRefresh={onRefresh}
     >
       {restriction !== null && <RestrictionCard restriction={restriction} applicant={applicant} />}
-      {(!restriction || application) && (
-        <ProgressCard applicant={applicant} documents={documents} />
-      )}
-      <Section title={t('application.steps.documents')}>
-        <DocumentList documents={documents} />
-      </Section>
-      {!application && <OptionalDocuments documents={documents} />}
-      {member.isOwner && (
-        <DetailsSection
-          title={t('application.details')}
-          values={applicant.values}
-          applicant={applicant}
-        />
+      {status !== 'closed' && (
+        <>
+          {(isInProgress || !restriction) && (
+            <ProgressCard applicant={applicant} documents={documents} />
+          )}
+          <Section title={t('application.steps.documents')}>
+            <DocumentList documents={documents} />
+          </Section>
+          {!application && <OptionalDocuments documents={documents} />}
+          {member.isOwner && (
+            <DetailsSection
+              title={t('application.details')}
+              values={values}
+              applicant={applicant}
+            />
+          )}
+        </>
       )}
       {hasPassed && hasDraft && <DiscardChangeButton resetDraft={applicant.resetDraft} />}
       {!hasPassed && <AccountRows />}
