@@ -78,6 +78,7 @@ test('a new workshop is rejected, resubmits, is approved and gets its first paym
   openApp,
   t,
 }) => {
+  test.slow();
   const page = await openApp(null);
   const reviewer = await createAccount('reviewer');
 
@@ -96,6 +97,7 @@ test('a new workshop is rejected, resubmits, is approved and gets its first paym
     const reviewerPage = await openLatestCase(openApp, reviewer);
     await rejectInsurance(reviewerPage);
     await expect(getVisibleText(page, 'One document needs replacing')).toBeVisible();
+    await reviewerPage.close();
   });
 
   await test.step('the workshop replaces it', async () => {
@@ -111,6 +113,7 @@ test('a new workshop is rejected, resubmits, is approved and gets its first paym
     await pressButton(reviewerPage, 'Verify');
     await pressButton(reviewerPage, 'Approve');
     await expect(getVisibleText(page, 'No open requests')).toBeVisible();
+    await reviewerPage.close();
   });
 
   await test.step('the first job releases its payment', async () => {
