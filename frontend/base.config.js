@@ -43,7 +43,10 @@ module.exports = {
     ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: resolveAsset('mark.png'), color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: resolveAsset('mark.png'), color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     [
       'expo-image-picker',
       {

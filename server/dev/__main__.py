@@ -20,6 +20,7 @@ from dev.seed.berlin import has_users, seed_database
 from dev.simulation import run_simulation
 from pannio.api import UVICORN_OPTIONS
 from pannio.core.database import Database
+from pannio.core.settings import Settings
 from pannio.worker import create_worker
 
 
@@ -44,6 +45,7 @@ def prepare_environment(database_url: str, empty: bool) -> None:
         shutil.rmtree(settings.media_directory, ignore_errors=True)
     settings.media_directory.mkdir(parents=True, exist_ok=True)
     prepare_database(database_url)
+    declare_task_queue(settings)
     if empty or has_users(database_url):
         return
     click.echo("Creating the sample data. This happens once and takes about half a minute.")
@@ -53,6 +55,13 @@ def prepare_environment(database_url: str, empty: bool) -> None:
         # The next start would take partial data for a finished seed.
         delete_all_rows(Database(database_url, pool_size=1).engine)
         raise
+
+
+def declare_task_queue(settings: Settings) -> None:
+    """Create the broker's tables and queue, which the worker and its scheduler would race for."""
+    worker = create_worker(settings, build_fake_providers(settings))
+    with worker.connection_for_write() as connection:
+        connection.default_channel.queue_declare(worker.conf.task_default_queue)
 
 
 @main.command("api")

@@ -19,5 +19,10 @@ class InvalidDeviceTokenError(Exception):
 
 
 class PushSender(Protocol):
+    """Called from many threads. Each call must time out within seconds.
+
+    The app reads `data` from the payload key `body` on APNs, and from the data map on FCM.
+    """
+
     def send_push(self, message: PushMessage) -> None:
         """Deliver `message`. Any exception but `InvalidDeviceTokenError` causes a retry."""
