@@ -12,7 +12,7 @@ export default function DisputeDecisionCard({ dispute }) {
   return (
     <ListCard>
       <ListRow
-        icon="scale"
+        icon="shield-half"
         tone="success"
         title={t(`disputes.outcomes.${dispute.outcome}`)}
         subtitle={formatDayAndTime(dispute.resolvedAt)}

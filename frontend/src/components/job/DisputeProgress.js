@@ -21,7 +21,7 @@ export default function DisputeProgress({ jobId }) {
         <DisputeDecisionCard dispute={dispute} />
       ) : (
         <StatusCard
-          icon="scale"
+          icon="shield-half"
           tone="error"
           title={t('disputes.underReview')}
           message={t('disputes.staysHeld', { amount: formatCents(dispute.totalCents) })}

@@ -8,14 +8,16 @@ import WorkshopIdentity from '../WorkshopIdentity';
 
 /** An offer's terms: workshop, arrival or slot, what it covers, and the price. */
 export default function OfferSummary({ offer }) {
-  const timing = offer.slotStart ? formatDayAndTime(offer.slotStart) : formatMinutes(offer.etaMin);
   const header = (
     <Column gap="sm" style={styles.header}>
       <WorkshopIdentity
         workshop={offer.workshop}
         distanceKm={offer.distanceKm}
-        right={<Badge label={timing} />}
+        right={offer.etaMin !== null && <Badge label={formatMinutes(offer.etaMin)} />}
       />
+      {offer.slotStart !== null && (
+        <Badge icon="calendar" label={formatDayAndTime(offer.slotStart)} style={styles.slot} />
+      )}
       {Boolean(offer.note) && <AppText isMuted>{offer.note}</AppText>}
     </Column>
   );
@@ -24,4 +26,5 @@ export default function OfferSummary({ offer }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  slot: { alignSelf: 'flex-start' },
 });

@@ -26,6 +26,9 @@ export default function BookedWorkshopRow({ job, style, children }) {
         />
       )}
       {children}
+      {!children && !workshop.phone && (
+        <IconButton icon="chevron-forward" label={t('job.viewWorkshop')} onPress={openProfile} />
+      )}
     </Row>
   );
   return (

@@ -11,11 +11,12 @@ export default function DisputesScreen({ navigation }) {
   const [status, setStatus] = useState('open');
   const disputesQuery = useDisputes(status);
   const openCount = useOpenDisputeCount();
+  const openSummary = openCount > 0 && t('disputeQueue.summary', { total: openCount });
 
   return (
     <Screen
       title={t('tabs.disputes')}
-      subtitle={openCount > 0 && t('disputeQueue.summary', { total: openCount })}
+      subtitle={status === 'open' ? openSummary : t('disputeQueue.latestFirst')}
       isScrollable={false}
     >
       <QueryList

@@ -46,7 +46,10 @@ export default function SettlementSheet({ dispute, control, isVisible, onClose }
         onClose={onClose}
       >
         {decision && (
-          <Notice icon="scale" title={formatSettlement(dispute.totalCents, decision.refundCents)} />
+          <Notice
+            icon="shield-half"
+            title={formatSettlement(dispute.totalCents, decision.refundCents)}
+          />
         )}
         <StatementField control={form.control} name="reason" label={t('disputes.decisionReason')} />
       </ConfirmSheet>

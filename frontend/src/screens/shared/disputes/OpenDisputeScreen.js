@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useForm } from 'react-hook-form';
 import {
   Button,
@@ -15,7 +17,7 @@ import { useJob } from '../../../hooks/jobHooks';
 import { useTranslation } from '../../../i18n';
 import { showToast } from '../../../stores/toastStore';
 import { DISPUTE_REASONS, getDisputeReasonLabel } from '../../../utils/disputeLabels';
-import { applyFieldErrors, REQUIRED_VALUE } from '../../../utils/forms';
+import { applyFieldErrors } from '../../../utils/forms';
 import { getDisplayName } from '../../../utils/names';
 import { formatCents } from '../../../utils/numberFormat';
 import StatementField from './StatementField';
@@ -31,17 +33,19 @@ export default function OpenDisputeScreen({ navigation, route }) {
   const job = jobQuery.data;
   const reasons = DISPUTE_REASONS[jobStatus];
   const isLateCancellation = reasons.includes('late_cancellation');
+  // After a lost response, only the refetched job shows that the dispute was opened.
+  const isOpened = mutation.isSuccess || (mutation.isError && job.status === 'disputed');
 
-  function closeForm() {
-    showToast(t('disputes.opened'));
-    navigation.goBack();
-  }
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOpened) return;
+      showToast(t('disputes.opened'));
+      navigation.goBack();
+    }, [isOpened, navigation, t]),
+  );
 
   const submitDispute = form.handleSubmit((values) =>
-    mutation.mutate(values, {
-      onSuccess: closeForm,
-      onError: (error) => applyFieldErrors(form, error),
-    }),
+    mutation.mutate(values, { onError: (error) => applyFieldErrors(form, error) }),
   );
 
   if (!job) return <PlaceholderScreen title={t('disputes.open')} query={jobQuery} />;
@@ -64,7 +68,7 @@ export default function OpenDisputeScreen({ navigation, route }) {
   return (
     <Screen title={t('disputes.open')} subtitle={getDisplayName(job.workshop.name)} footer={footer}>
       <Notice
-        icon="scale"
+        icon="shield-half"
         title={isLateCancellation && t('disputes.lateCancellationNotice')}
         message={t('disputes.processNotice')}
       />
@@ -72,7 +76,7 @@ export default function OpenDisputeScreen({ navigation, route }) {
         as={ChipGroup}
         control={form.control}
         name="reason"
-        rules={REQUIRED_VALUE}
+        rules={{ required: 'dispute_reason_required' }}
         label={t('disputes.reason')}
         options={reasons.map((value) => ({ value, label: getDisputeReasonLabel(value) }))}
       />

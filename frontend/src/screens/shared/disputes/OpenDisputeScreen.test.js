@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { buildDispute } from '../../../../test/builders/disputes';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildDispute, buildDisputedJob } from '../../../../test/builders/disputes';
 import { buildBookedJob } from '../../../../test/builders/jobs';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../../test/renderScreen';
@@ -31,7 +31,7 @@ test('asks for a reason', async () => {
 
   await pressButton('Open dispute');
 
-  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
 
 test('keeps the statement when the server is unreachable', async () => {
@@ -43,4 +43,15 @@ test('keeps the statement when the server is unreachable', async () => {
 
   await screen.findByRole('alert', { name: /No connection/ });
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(STATEMENT);
+});
+
+test('closes the form when the response is lost but the dispute was opened', async () => {
+  mockApi.onPost(DISPUTE_URL).timeout();
+  await renderFormWithStatement();
+  await fireEvent.press(screen.getByRole('radio', { name: 'Nobody came' }));
+  mockApi.onGet('/jobs/job-1').reply(200, buildDisputedJob());
+
+  await pressButton('Open dispute');
+
+  await waitFor(() => expect(screen.queryByLabelText('What happened?')).not.toBeOnTheScreen());
 });

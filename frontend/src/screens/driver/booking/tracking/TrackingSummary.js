@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import ChatButton from '../../../../components/chat/ChatButton';
-import { Button, Icon, Notice, Row } from '../../../../components/ui';
+import { Button, Notice, Row } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
-import { colors } from '../../../../theme/tokens';
 import { formatCents } from '../../../../utils/numberFormat';
 import BookedWorkshopRow from '../BookedWorkshopRow';
 import TrackingProgress from './TrackingProgress';
@@ -13,9 +12,7 @@ export default function TrackingSummary({ job, onOpenJob }) {
   return (
     <>
       <TrackingProgress status={job.status} />
-      <BookedWorkshopRow job={job}>
-        {!job.workshop.phone && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
-      </BookedWorkshopRow>
+      <BookedWorkshopRow job={job} />
       <Notice
         tone="success"
         icon="lock-closed"
