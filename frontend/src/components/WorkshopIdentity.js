@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   identity: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

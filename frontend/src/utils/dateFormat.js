@@ -45,9 +45,8 @@ export function formatDayAndTime(date) {
 
 /** "5 minutes ago" */
 export function formatTimeAgo(date, nowMs = getServerTimeMs()) {
-  return dayjs(Math.min(dayjs(date).valueOf(), nowMs))
-    .locale(getLanguage())
-    .from(nowMs);
+  if (dayjs(nowMs).diff(date) < MINUTE_MS) return translateKey('dates.justNow');
+  return dayjs(date).locale(getLanguage()).from(nowMs);
 }
 
 /** "2027-01-09", as the API takes a calendar date. */
