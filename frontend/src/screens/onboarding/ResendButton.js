@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ErrorNotice, FooterNote } from '../../components/ui';
+import { Button, ErrorNotice, Notice } from '../../components/ui';
 import { useSendEmailLink } from '../../hooks/accountHooks';
 import { useServerTimeMs } from '../../hooks/useServerTimeMs';
 import { useTranslation } from '../../i18n';
@@ -22,7 +22,7 @@ export default function ResendButton({ email, isInitiallyDelayed, onSent }) {
     onSent();
   }
 
-  if (seconds > 0) return <FooterNote>{t('emailCode.resendIn', { seconds })}</FooterNote>;
+  if (seconds > 0) return <Notice icon="time" message={t('emailCode.resendIn', { seconds })} />;
   return (
     <>
       <ErrorNotice error={mutation.error} />

@@ -26,7 +26,7 @@ export default function DocumentFileField({ uploader, title, error }) {
     <>
       {upload?.media ? (
         <Card>
-          <Touchable aria-label={upload.fileName} onPress={openViewer}>
+          <Touchable aria-label={upload.media.fileName} onPress={openViewer}>
             <MediaThumbnail media={upload.media} style={styles.preview} />
           </Touchable>
           <Row wrap gap="sm">

@@ -12,7 +12,7 @@ export default function ProfileHero({ user }) {
       <Row gap="lg" style={styles.identity}>
         <AvatarPicker user={user} />
         <Column gap="xxs" flex={1}>
-          <AppText role="heading" variant="title" color={colors.textInverse} numberOfLines={2}>
+          <AppText role="heading" variant="title" color={colors.textInverse} numberOfLines={3}>
             {user.name}
           </AppText>
           <AppText variant="caption" color={colors.textInverse}>

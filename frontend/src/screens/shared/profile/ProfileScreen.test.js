@@ -84,7 +84,7 @@ test('saves an uploaded photo as the avatar', async () => {
 test('removes the avatar after a confirmation', async () => {
   await renderProfile({ avatarUrl: buildMedia().thumbnailUrl });
 
-  await pressAndConfirm('Remove photo');
+  await pressAndConfirm(/Remove photo/);
 
   await waitFor(() => expect(getRequestBodies('patch', '/me')).toEqual([{ avatarMediaId: null }]));
 });
