@@ -27,6 +27,7 @@ test('source sheet and upload states', async ({ createAccount, openApp, captureS
 
   await chooseFile(page, t, PHOTO_PATH);
   await addFile(VIDEO_PATH);
+  await expect(page.getByLabel(t('media.remove', { fileName: 'battery.webm' }))).toBeVisible();
   await expect(page.getByLabel(t('media.uploading'), { exact: true })).toHaveCount(0);
   await failRequests(page, '/media');
   await addFile(PHOTO_PATH);

@@ -25,5 +25,6 @@ export async function chooseFile(page, t, filePath) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('dialog').getByRole('button', { name }).click();
   await (await fileChooser).setFiles(filePath);
-  await page.getByRole('dialog').getByRole('button', { name }).waitFor({ state: 'hidden' });
+  // The picker removes its input once it has handed the file to the app.
+  await page.locator('input[type=file]').waitFor({ state: 'detached' });
 }

@@ -39,7 +39,7 @@ def decode_upright_photo(source: BinaryIO) -> Image.Image:
         photo.thumbnail((MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX), reducing_gap=1)
         photo.load()
         ImageOps.exif_transpose(photo, in_place=True)
-    except Image.DecompressionBombError as error:
+    except (Image.DecompressionBombError, TooManyPixelsError) as error:
         raise TooManyPixelsError(str(error)) from error
     except Exception as error:
         # Pillow has no common error class: corrupt EXIF data even raises IndexError.

@@ -9,6 +9,7 @@ from pannio.notifications.service import notify
 from pannio.reviews.errors import AlreadyReviewedError, JobNotReviewableError
 from pannio.reviews.models import Review
 from pannio.reviews.schemas import ReviewRequest
+from pannio.workshops.models import WorkshopStatus
 from pannio.workshops.queries import lock_workshop
 
 REVIEW_PERIOD = timedelta(days=30)
@@ -21,6 +22,8 @@ def find_job_review(session: Session, job_id: UUID) -> Review | None:
 def find_review_deadline(job: Job, now: datetime) -> datetime | None:
     """Return the end of the review period, or None unless it is running at `now`."""
     if job.status is not JobStatus.COMPLETED or job.ended_at is None:
+        return None
+    if job.workshop and job.workshop.status is WorkshopStatus.CLOSED:
         return None
     deadline = job.ended_at + REVIEW_PERIOD
     return deadline if now < deadline else None

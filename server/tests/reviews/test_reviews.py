@@ -66,6 +66,12 @@ def test_only_driver_is_offered_review(driver_client, workshop_client, job_id):
     assert get_job_review(workshop_client, job_id)["reviewableUntil"] is None
 
 
+def test_closed_workshop_cannot_be_reviewed(driver_client, workshop_client, job_id):
+    assert workshop_client.post("/me/deletion-request").is_success
+
+    assert submit_review(driver_client, job_id).json()["code"] == "job_not_reviewable"
+
+
 def test_other_driver_cannot_review(create_driver, job_id):
     assert submit_review(create_driver(), job_id).status_code == 404
 
