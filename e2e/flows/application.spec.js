@@ -76,6 +76,7 @@ async function completeEmergency(page, t, driver) {
 test('a new workshop is rejected, resubmits, is approved and gets its first payment', async ({
   createAccount,
   openApp,
+  advanceClock,
   t,
 }) => {
   test.slow();
@@ -119,9 +120,9 @@ test('a new workshop is rejected, resubmits, is approved and gets its first paym
   await test.step('the first job releases its payment', async () => {
     const { lat, lng } = await anonymousApi.get('/postcodes/12045');
     const job = await completeEmergency(page, t, await createAccount('driver', { lat, lng }));
-    await expect
-      .poll(async () => (await anonymousApi.get(`/dev/payments?jobId=${job.id}`)).items)
-      .toMatchObject([{ releasedCents: 10_000 }]);
+    await advanceClock(1);
+    const payments = await anonymousApi.get(`/dev/payments?jobId=${job.id}`);
+    expect(payments.items).toMatchObject([{ releasedCents: 10_000 }]);
   });
 });
 

@@ -18,10 +18,10 @@ const INITIAL_ONLY_FIELDS = ['description', 'phone', 'radiusKm'];
 
 /** Shows the steps in order until the summary is reached. From then on, each step returns to it. */
 export default function ApplicationSteps({ applicant }) {
-  const { draft, workshop, allowedKind, updateDraft } = applicant;
+  const { draft, workshop, application, allowedKind, updateDraft } = applicant;
   const navigation = useNavigation();
   const [serverError, setServerError] = useState(null);
-  const hasSeenSummary = draft.hasSeenSummary || workshop !== null;
+  const hasSeenSummary = draft.hasSeenSummary || Boolean(application ?? workshop);
   const stepName = draft.stepName ?? (hasSeenSummary ? 'summary' : 'business');
   const index = STEPS.findIndex(({ name }) => name === stepName);
   const { Step, fields } = STEPS[index];
