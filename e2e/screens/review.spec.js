@@ -125,10 +125,10 @@ test('resubmitted case with a duplicate', async ({
     lng: 13.35,
   });
   const page = await openApp(reviewer, startFromPush({ applicationId: application.id }));
-  await captureText(page, t('reviewer.possibleDuplicate'), 'review-case-resubmitted');
-  await captureText(page, t('reviewer.allServices'), 'review-case-changes');
   await captureText(page, t('reviewer.pinFar'), 'review-case-pin-far');
   await captureText(page, t('reviewer.decisions.certificate_rejected'), 'review-case-history');
+  await captureText(page, t('reviewer.changesSinceSubmission'), 'review-case-changes');
+  await captureText(page, t('reviewer.possibleDuplicate'), 'review-case-resubmitted');
 
   await getVisibleText(page, t('reviewer.openMap')).click();
   await captureText(page, t('reviewer.allServices'), 'review-case-map');

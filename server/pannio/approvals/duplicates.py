@@ -40,9 +40,7 @@ def build_match_statements() -> dict[DuplicateField, Select[UUID]]:
 
 
 def build_duplicate_filter() -> ColumnElement[bool]:
-    statements = build_match_statements().values()
-    # OFFSET stops the planner from replacing the look-ups with one hash over all files.
-    return or_(*(statement.offset(0).exists() for statement in statements))
+    return or_(*(statement.exists() for statement in build_match_statements().values()))
 
 
 def list_duplicates(session: Session, application_id: UUID) -> list[DuplicateWarning]:

@@ -45,7 +45,6 @@ export default function CertificateCheck({
         )}
         aria-expanded={isExpanded}
         onPress={onToggle}
-        {...(isExpanded && { left: null })}
       />
       {isExpanded && (
         <Column style={styles.details}>
