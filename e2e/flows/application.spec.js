@@ -1,13 +1,13 @@
 import { buildUniqueEmail, readSignInEmail } from '../support/accounts';
-import { fillField, getVisibleText, pressButton, stallRequests } from '../support/actions';
-import { anonymousApi } from '../support/api';
 import {
-  addCertificate,
-  fillAddress,
-  fillCertificate,
+  fillField,
+  getVisibleText,
+  pressButton,
   pressRow,
-  selectService,
-} from '../support/applicant';
+  stallRequests,
+} from '../support/actions';
+import { anonymousApi } from '../support/api';
+import { addCertificate, fillAddress, fillCertificate, selectService } from '../support/applicant';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { acceptOffer, createEmergency } from '../support/jobs';

@@ -1,4 +1,4 @@
-import { fillField, getVisibleText, pickDate, pressButton } from '../support/actions';
+import { fillField, getVisibleText, pickDate, pressButton, pressRow } from '../support/actions';
 import { buildMessagesPath, startInChat } from '../support/chat';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -6,7 +6,6 @@ import { buildFutureTime, createJobWithStatus } from '../support/jobs';
 import { chooseFile, PHOTO_PATH, uploadPhoto } from '../support/media';
 import { payWithCard } from '../support/payment';
 import { getNewestJob } from '../support/requests';
-import { openJobRow } from '../support/workshopJobs';
 
 async function sendText(page, text) {
   await fillField(page, 'Message', text);
@@ -34,7 +33,7 @@ test('a service job goes from request through an offer in chat to completion', a
   await driverPage.getByRole('radio', { name: 'Brakes' }).click();
   await pressButton(driverPage, 'Send request');
 
-  await openJobRow(workshopPage, 'Brakes');
+  await pressRow(workshopPage, 'Brakes');
   await pressButton(workshopPage, 'Chat');
   await sendText(workshopPage, 'Can you send a photo of the disc?');
   await pressButton(driverPage, /Can you send a photo of the disc\? · 1 unread message/);

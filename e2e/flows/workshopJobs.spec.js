@@ -1,9 +1,9 @@
-import { fillField, getVisibleText, pressButton } from '../support/actions';
+import { fillField, getVisibleText, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createEmergency, createJobWithStatus } from '../support/jobs';
 import { chooseFile, PHOTO_PATH } from '../support/media';
 import { offsetPosition } from '../support/positions';
-import { bookAppointment, openJobRow } from '../support/workshopJobs';
+import { bookAppointment } from '../support/workshopJobs';
 
 const DAY_SECONDS = 86_400;
 const PING_INTERVAL_MS = 10_000;
@@ -50,7 +50,7 @@ test('the position is shared from "Start driving" to "Arrived", across a restart
     return page.context().setGeolocation({ latitude: lat, longitude: lng });
   }
 
-  await openJobRow(page, 'Set off now');
+  await pressRow(page, 'Set off now');
   await pressButton(page, 'Start driving');
   await expect(getVisibleText(page, 'Sharing your position')).toBeVisible();
   expect(await getLatestPing()).toMatchObject({ distanceKm: 2.4, etaMin: 15 });
@@ -59,7 +59,7 @@ test('the position is shared from "Start driving" to "Arrived", across a restart
   await moveMechanic(1.5);
   await expect.poll(getLatestPing).toMatchObject({ distanceKm: 1.5, etaMin: 10 });
 
-  await openJobRow(page, 'On the way');
+  await pressRow(page, 'On the way');
   await moveMechanic(0.4);
   await page.clock.fastForward(PING_INTERVAL_MS);
   await expect(getVisibleText(page, '0.4 km to go')).toBeVisible();
@@ -72,7 +72,7 @@ test('the position is shared from "Start driving" to "Arrived", across a restart
 test('"Mark done" is blocked until a photo is added', async ({ openApp, t }) => {
   const job = await createJobWithStatus(driver, workshop, 'in_progress');
   const page = await openApp(workshop);
-  await openJobRow(page, 'In progress');
+  await pressRow(page, 'In progress');
   await pressButton(page, 'Complete job');
   await expect(page.getByRole('button', { name: 'Mark done' })).toBeDisabled();
 

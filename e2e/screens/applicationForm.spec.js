@@ -3,15 +3,10 @@ import {
   fillField,
   getVisibleText,
   pressButton,
+  pressRow,
   stallRequests,
 } from '../support/actions';
-import {
-  addCertificate,
-  fillAddress,
-  fillCertificate,
-  pressRow,
-  selectService,
-} from '../support/applicant';
+import { addCertificate, fillAddress, fillCertificate, selectService } from '../support/applicant';
 import { expect, test } from '../support/fixtures';
 import { LONG_WORKSHOP_NAME } from '../support/longValues';
 

@@ -1,5 +1,5 @@
-import { getVisibleText, pressButton } from '../support/actions';
-import { fillCertificate, pressRow } from '../support/applicant';
+import { getVisibleText, pressButton, pressRow } from '../support/actions';
+import { fillCertificate } from '../support/applicant';
 import { approveApplication, submitRenewal } from '../support/applications';
 import { expect, test } from '../support/fixtures';
 import { buildFutureTime } from '../support/jobs';

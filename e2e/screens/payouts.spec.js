@@ -1,9 +1,9 @@
-import { failRequests, getVisibleText, openTab, pressButton } from '../support/actions';
+import { failRequests, getVisibleText, openTab, pressButton, pressRow } from '../support/actions';
 import { createDispute, DRIVER_STATEMENT } from '../support/disputes';
 import { expect, test } from '../support/fixtures';
 import { createJobWithStatus } from '../support/jobs';
 import { LARGE_OFFER } from '../support/longValues';
-import { bookAppointment, openJobRow } from '../support/workshopJobs';
+import { bookAppointment } from '../support/workshopJobs';
 
 const PARTIAL_REFUND = { outcome: 'refund_partial', refundCents: 3000, reason: 'Partly fixed.' };
 
@@ -22,7 +22,7 @@ test('payouts in every state', async ({ createAccount, openApp, captureScreen, t
   await expect(getVisibleText(page, t('payouts.needsStatement'))).toBeVisible();
   await captureScreen(page, 'payouts-list');
 
-  await openJobRow(page, t('payouts.needsStatement'));
+  await pressRow(page, t('payouts.needsStatement'));
   await expect(getVisibleText(page, DRIVER_STATEMENT)).toBeVisible();
   await captureScreen(page, 'workshop-job-disputed');
 });

@@ -1,5 +1,5 @@
-import { fillField, getVisibleText, openTab, pressButton } from '../support/actions';
-import { addCertificate, pressRow } from '../support/applicant';
+import { fillField, getVisibleText, openTab, pressButton, pressRow } from '../support/actions';
+import { addCertificate } from '../support/applicant';
 import { expect, test } from '../support/fixtures';
 import { LONG_WORKSHOP_NAME } from '../support/longValues';
 

@@ -1,9 +1,9 @@
-import { fillField, getVisibleText, pressButton } from '../support/actions';
+import { fillField, getVisibleText, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { acceptOffer, createEmergency, createJobWithStatus, sendOffer } from '../support/jobs';
 import { LARGE_OFFER } from '../support/longValues';
 import { chooseFile, PHOTO_PATH } from '../support/media';
-import { bookAppointment, openJobRow } from '../support/workshopJobs';
+import { bookAppointment } from '../support/workshopJobs';
 
 let driver;
 let workshop;
@@ -21,7 +21,7 @@ test('emergency from booking to release', async ({ openApp, captureScreen, t }) 
   await expect(getVisibleText(page, t('workshopJobs.home.setOff'))).toBeVisible();
   await captureScreen(page, 'workshop-home-running');
 
-  await openJobRow(page, t('workshopJobs.home.setOff'));
+  await pressRow(page, t('workshopJobs.home.setOff'));
   await expect(getVisibleText(page, t('workshopJobs.stepTitles.departure'))).toBeVisible();
   await captureScreen(page, 'workshop-job-booked');
 
@@ -55,7 +55,7 @@ test('emergency from booking to release', async ({ openApp, captureScreen, t }) 
 test('drive without location permission, then cancelled', async ({ openApp, captureScreen, t }) => {
   await createJobWithStatus(driver, workshop, 'booked');
   const page = await openApp(workshop, { hasLocation: false });
-  await openJobRow(page, t('workshopJobs.home.setOff'));
+  await pressRow(page, t('workshopJobs.home.setOff'));
   await pressButton(page, t('workshopJobs.startActions.start_driving'));
   await expect(getVisibleText(page, t('workshopJobs.start.sharingTitle'))).toBeVisible();
   await captureScreen(page, 'workshop-drive-permission');
@@ -85,12 +85,12 @@ test("employee's view of a colleague's job and an appointment", async ({
   await bookAppointment(driver, workshop, { days: 2, category: 'brakes' });
   await createJobWithStatus(driver, workshop, 'en_route');
   const page = await openApp(await createAccount('workshop', { workshopId, name: 'Emre Yılmaz' }));
-  await openJobRow(page, t('jobStatuses.en_route'));
+  await pressRow(page, t('jobStatuses.en_route'));
   await expect(getVisibleText(page, workshop.user.name)).toBeVisible();
   await captureScreen(page, 'workshop-job-colleague');
 
   await pressButton(page, t('common.back'));
-  await openJobRow(page, t('categories.brakes'));
+  await pressRow(page, t('categories.brakes'));
   await expect(getVisibleText(page, t('workshopJobs.startNotes.service'))).toBeVisible();
   await captureScreen(page, 'workshop-job-appointment');
 

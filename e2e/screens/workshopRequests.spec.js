@@ -4,6 +4,7 @@ import {
   getVisibleText,
   pickDate,
   pressButton,
+  pressRow,
   stallRequests,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -16,7 +17,7 @@ import {
 } from '../support/jobs';
 import { LARGE_OFFER, LONG_WORKSHOP_NAME } from '../support/longValues';
 import { uploadPhoto } from '../support/media';
-import { bookAppointment, openJobRow } from '../support/workshopJobs';
+import { bookAppointment } from '../support/workshopJobs';
 
 const BREAKDOWN = { category: 'battery', description: 'It only clicks when I turn the key.' };
 
@@ -69,7 +70,7 @@ test('service offer', async ({ createAccount, openApp, captureScreen, t }) => {
   const workshop = await createAccount('workshop');
   const job = await createServiceRequest(driver);
   const page = await openApp(workshop);
-  await openJobRow(page, t('categories.brakes'));
+  await pressRow(page, t('categories.brakes'));
   await fillField(page, t('jobs.labour'), '240');
   await pickDate(page, t('workshopJobs.offer.date'), buildFutureTime(9).slice(0, 10));
   await pickDate(page, t('workshopJobs.offer.time'), '09:30');

@@ -4,6 +4,11 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Presses the first row or card that contains `text`. */
+export function pressRow(page, text) {
+  return page.getByRole('button', { name: text }).first().click();
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }

@@ -1,13 +1,9 @@
 /** Drives the application form. */
-import { fillField, getVisibleText, pickDate, pressButton } from './actions';
+import { fillField, getVisibleText, pickDate, pressButton, pressRow } from './actions';
 import { chooseFile, DOCUMENT_PATH } from './media';
 
 export const ISSUE_DATE = '2019-03-03';
 export const EXPIRY_DATE = `${new Date().getFullYear() + 1}-12-31`;
-
-export function pressRow(page, title) {
-  return page.getByRole('button', { name: title }).first().click();
-}
 
 export async function fillAddress(page, t) {
   await fillField(page, t('application.street'), 'Sonnenallee 88');

@@ -6,8 +6,3 @@ export async function bookAppointment(driver, workshop, { days, category, ...off
   const slotStart = buildFutureTime(days);
   return acceptOffer(driver, await sendOffer(workshop, job, { slotStart, ...offerOverrides }));
 }
-
-/** Opens the first request, appointment or payout whose row contains `text`. */
-export function openJobRow(page, text) {
-  return page.getByRole('button', { name: text }).first().click();
-}
