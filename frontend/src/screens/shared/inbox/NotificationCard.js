@@ -19,11 +19,11 @@ export default function NotificationCard({ notification, onPress }) {
     >
       <IconTile {...getNotificationIcon(kind)} />
       <Column gap="xxs" flex={1}>
-        <Row wrap gap="xxs" justify="space-between">
+        <Row gap="sm" align="flex-start">
           <AppText variant={readAt ? 'body' : 'bodyStrong'} style={styles.title}>
             {title}
           </AppText>
-          <Row gap="sm">
+          <Row gap="sm" style={styles.time}>
             <AppText variant="caption" isMuted>
               {time}
             </AppText>
@@ -41,6 +41,7 @@ export default function NotificationCard({ notification, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   unreadCard: { borderColor: colors.tintBorder },
-  title: { flexShrink: 1, paddingRight: spacing.sm },
+  title: { flex: 1 },
+  time: { paddingTop: spacing.xxs },
   unreadDot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.accent },
 });
