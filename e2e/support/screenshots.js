@@ -10,6 +10,8 @@ const CONTROL_SELECTOR =
 /** Saves a screenshot, and checks the screen with axe and for the size of its touch targets. */
 export async function captureScreenshot(page, { name, fontScale, projectName }) {
   const variant = projectName.replace('screenshots-', '');
+  // A lazy image below the fold would never finish loading.
+  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || !image.checkVisibility()),
   );
