@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { AppText, ListRow } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatShortDate } from '../../../utils/dateFormat';
@@ -27,7 +28,7 @@ export default function PayoutRow({ payout }) {
       title={getJobTitle({ type: payout.jobType, category: payout.category })}
       subtitle={joinDetails(formatShortDate(payout.bookedAt), describeState(payout, t))}
       right={
-        <AppText variant="bodyStrong" isMuted={payout.state === 'refunded'}>
+        <AppText variant="bodyStrong" isMuted={payout.state === 'refunded'} style={styles.amount}>
           {formatCents(payout.amountCents)}
         </AppText>
       }
@@ -35,3 +36,6 @@ export default function PayoutRow({ payout }) {
     />
   );
 }
+
+// Amounts stay in one column when a narrow row moves one below its title.
+const styles = StyleSheet.create({ amount: { marginLeft: 'auto' } });
