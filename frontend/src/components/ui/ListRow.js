@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   content: { flex: 1, columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
 });

@@ -7,8 +7,11 @@ import OfflineBanner from './OfflineBanner';
 import Row from './Row';
 import SheetHandle from './SheetHandle';
 
-/** A full-screen `map`, with `controls` floating at its top and `children` in a sheet below. */
-export default function MapScreen({ map, controls, children }) {
+/**
+ * A full-screen `map`, with `controls` floating at its top and `children` in a sheet below.
+ * `footer` stays in view while the sheet scrolls.
+ */
+export default function MapScreen({ map, controls, footer, children }) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   return (
@@ -25,6 +28,7 @@ export default function MapScreen({ map, controls, children }) {
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer && <Column style={styles.footer}>{footer}</Column>}
       </View>
     </View>
   );
@@ -44,4 +48,5 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

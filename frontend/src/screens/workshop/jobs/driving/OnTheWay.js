@@ -36,7 +36,11 @@ export default function OnTheWay({ job }) {
   );
 
   return (
-    <MapScreen map={<TrackingMap job={job} mechanicIcon="navigate" />} controls={controls}>
+    <MapScreen
+      map={<TrackingMap job={job} mechanicIcon="navigate" />}
+      controls={controls}
+      footer={<ArrivedButton jobId={job.id} />}
+    >
       <Row wrap gap="sm" justify="space-between">
         <View style={styles.progress}>
           <RemainingDistance jobId={job.id} />
@@ -71,7 +75,6 @@ export default function OnTheWay({ job }) {
           onPress={() => navigation.push('Job', { jobId: job.id, isDetailView: true })}
         />
       </Row>
-      <ArrivedButton jobId={job.id} />
     </MapScreen>
   );
 }
