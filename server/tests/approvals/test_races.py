@@ -1,6 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 
 from tests.support.applications import (
     REJECTION,
@@ -12,26 +10,22 @@ from tests.support.applications import (
     submit_application,
     suspend_workshop,
 )
+from tests.support.concurrency import run_concurrently
 from tests.support.notifications import list_notifications
 
 
-def run_concurrently(*requests):
+def collect_concurrent_outcomes(*requests):
     """Send `requests` at once and return their sorted error codes, with "ok" for a success."""
-    barrier = Barrier(len(requests))
-
-    def send_request(request):
-        barrier.wait()
-        response = request()
-        return "ok" if response.is_success else response.json()["code"]
-
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return sorted(executor.map(send_request, requests))
+    responses = run_concurrently(*requests)
+    return sorted(
+        "ok" if response.is_success else response.json()["code"] for response in responses
+    )
 
 
 def test_one_of_two_simultaneous_decisions_wins(pending_client, reviewer_client, create_reviewer):
     check_certificates(reviewer_client, pending_client.application_id)
 
-    outcomes = run_concurrently(
+    outcomes = collect_concurrent_outcomes(
         partial(request_approval, reviewer_client, pending_client.application_id),
         partial(reject_application, create_reviewer(), pending_client.application_id),
     )
@@ -43,7 +37,7 @@ def test_one_of_two_simultaneous_decisions_wins(pending_client, reviewer_client,
 def test_one_of_two_simultaneous_verdicts_wins(pending_client, reviewer_client, create_reviewer):
     certificate_id = list_certificate_ids(reviewer_client, pending_client.application_id)[0]
 
-    outcomes = run_concurrently(
+    outcomes = collect_concurrent_outcomes(
         partial(reviewer_client.post, f"/certificates/{certificate_id}/verify"),
         partial(create_reviewer().post, f"/certificates/{certificate_id}/reject", json=REJECTION),
     )
@@ -55,7 +49,7 @@ def test_approval_and_reopening_do_not_both_succeed(pending_client, reviewer_cli
     check_certificates(reviewer_client, pending_client.application_id)
     certificate_id = list_certificate_ids(reviewer_client, pending_client.application_id)[0]
 
-    outcomes = run_concurrently(
+    outcomes = collect_concurrent_outcomes(
         partial(request_approval, reviewer_client, pending_client.application_id),
         partial(reviewer_client.post, f"/certificates/{certificate_id}/reopen"),
     )
@@ -66,10 +60,10 @@ def test_approval_and_reopening_do_not_both_succeed(pending_client, reviewer_cli
 def test_double_submission_creates_one_application(applicant_client):
     submit = partial(submit_application, applicant_client, build_certificates(applicant_client))
 
-    assert run_concurrently(submit, submit) == ["application_pending", "ok"]
+    assert collect_concurrent_outcomes(submit, submit) == ["application_pending", "ok"]
 
 
 def test_one_of_two_simultaneous_suspensions_wins(workshop_client, reviewer_client):
     suspend = partial(suspend_workshop, reviewer_client, workshop_client.workshop_id)
 
-    assert run_concurrently(suspend, suspend) == ["ok", "workshop_status_changed"]
+    assert collect_concurrent_outcomes(suspend, suspend) == ["ok", "workshop_status_changed"]
