@@ -118,7 +118,7 @@ test('a new workshop is rejected, resubmits, is approved and gets its first paym
   });
 
   await test.step('the first job releases its payment', async () => {
-    const { lat, lng } = await anonymousApi.get('/postcodes/12045');
+    const { lat, lng } = await reviewer.api.get('/postcodes/12045');
     const job = await completeEmergency(page, t, await createAccount('driver', { lat, lng }));
     await advanceClock(1);
     const payments = await anonymousApi.get(`/dev/payments?jobId=${job.id}`);

@@ -11,6 +11,7 @@ import { getRestriction } from '../restriction';
 import SubmitFooter from '../SubmitFooter';
 import AccountRows from './AccountRows';
 import DiscardChangeButton from './DiscardChangeButton';
+import { getStage } from './progress';
 import ProgressCard from './ProgressCard';
 import RestrictionCard from './RestrictionCard';
 
@@ -43,13 +44,15 @@ export default function ApprovalStatus({ applicant, onRefresh }) {
 
   function renderFooter() {
     if (hasDraft) return <SubmitFooter applicant={applicant} documents={documents} />;
-    if (isInProgress || restriction) return null;
+    if (restriction || getStage(applicant, documents) !== 'approved') return null;
     const openHome = () => navigation.popTo('Tabs', { screen: 'Home' });
     return <Button variant="secondary" label={t('approval.seeRequests')} onPress={openHome} />;
   }
 
   return (
     <Screen
+      // A submission or a decision starts again at the top, where its headline is.
+      key={application?.status}
       title={hasPassed ? t('approval.approvedTitle') : t('approval.title')}
       subtitle={workshop.name}
       headerRight={<Badge tone={STATUS_TONES[status]} label={t(`approval.statuses.${status}`)} />}
