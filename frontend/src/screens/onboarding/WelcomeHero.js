@@ -41,7 +41,13 @@ export default function WelcomeHero() {
           </AppText>
         </Touchable>
       </Row>
-      <AppText role="heading" variant="display" color={colors.textInverse} style={styles.headline}>
+      <AppText
+        role="heading"
+        variant="display"
+        color={colors.textInverse}
+        maxFontSizeMultiplier={1.15}
+        style={styles.headline}
+      >
         {t('welcome.headline')}
       </AppText>
       <Column gap="sm">

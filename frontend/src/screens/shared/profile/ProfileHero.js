@@ -15,7 +15,12 @@ export default function ProfileHero({ user }) {
           <AppText role="heading" variant="title" color={colors.textInverse} numberOfLines={3}>
             {user.name}
           </AppText>
-          <AppText variant="caption" color={colors.textInverse}>
+          <AppText
+            variant="caption"
+            color={colors.textInverse}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {user.email}
           </AppText>
           <Badge label={t(`roles.${user.role}`)} style={styles.role} />
