@@ -1,8 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.disputes import DECISION_REASON, get_dispute, resolve_dispute
 from tests.support.jobs import get_job
 
@@ -87,12 +87,12 @@ def test_unknown_dispute_is_not_found(reviewer_client):
 
 
 def test_one_of_two_simultaneous_decisions_wins(reviewer_client, create_client, dispute):
-    clients = [reviewer_client, create_client(role="reviewer")]
+    colleague_client = create_client(role="reviewer")
 
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(
-            resolve_dispute, clients, [dispute] * 2, ["release", "refund_full"]
-        )
+    responses = run_concurrently(
+        lambda: resolve_dispute(reviewer_client, dispute, "release"),
+        lambda: resolve_dispute(colleague_client, dispute, "refund_full"),
+    )
 
     error_codes = {response.json().get("code") for response in responses}
     assert error_codes == {None, "dispute_already_resolved"}
