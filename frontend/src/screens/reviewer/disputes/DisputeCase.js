@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import DisputeDecisionCard from '../../../components/job/DisputeDecisionCard';
 import DisputeStatementsCard from '../../../components/job/DisputeStatementsCard';
@@ -20,16 +21,19 @@ export default function DisputeCase({ job, dispute, onRefresh }) {
   const navigation = useNavigation();
   const decisionForm = useForm({ defaultValues: { outcome: null, refund: '' } });
   const confirmation = useDisclosure();
+  const scrollRef = useRef(null);
   const isOpen = dispute.status === 'open';
   const photos = [...job.media, ...job.completionPhotos].filter(({ kind }) => kind === 'photo');
+
+  function confirmDecision() {
+    const scrollToFields = () => scrollRef.current.scrollToEnd({ animated: false });
+    return decisionForm.handleSubmit(confirmation.onOpen, scrollToFields)();
+  }
 
   const footer = isOpen && (
     <>
       <SettlementNote control={decisionForm.control} totalCents={dispute.totalCents} />
-      <Button
-        label={t('disputeCase.settle')}
-        onPress={decisionForm.handleSubmit(confirmation.onOpen)}
-      />
+      <Button label={t('disputeCase.settle')} onPress={confirmDecision} />
     </>
   );
 
@@ -39,6 +43,7 @@ export default function DisputeCase({ job, dispute, onRefresh }) {
       subtitle={t('disputeCase.opened', { timeAgo: formatTimeAgo(dispute.openedAt) })}
       headerRight={<JobStatusBadge status={job.status} />}
       footer={footer}
+      scrollRef={scrollRef}
       onRefresh={onRefresh}
     >
       {isOpen ? <CaseNotices dispute={dispute} /> : <DisputeDecisionCard dispute={dispute} />}

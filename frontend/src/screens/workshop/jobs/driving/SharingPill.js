@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { AppText, Icon, Row } from '../../../../components/ui';
+import MapPill from '../../../../components/map/MapPill';
 import { useSharingStatus } from '../../../../hooks/positionSharingHooks';
 import { useTranslation } from '../../../../i18n';
-import { colors, radius, shadows, sizes, spacing } from '../../../../theme/tokens';
+import { colors } from '../../../../theme/tokens';
 
 const APPEARANCES = {
   active: { icon: 'radio', color: colors.success, labelKey: 'workshopJobs.sharing.active' },
@@ -18,24 +17,5 @@ export default function SharingPill({ jobId }) {
   const { t } = useTranslation();
   const status = useSharingStatus(jobId);
   const { icon, color, labelKey } = APPEARANCES[status] ?? INACTIVE;
-  return (
-    <Row role="status" aria-live="polite" gap="sm" style={styles.pill}>
-      <Icon name={icon} size={18} color={color} />
-      <AppText variant="bodyStrong" color={color} style={styles.label}>
-        {t(labelKey)}
-      </AppText>
-    </Row>
-  );
+  return <MapPill icon={icon} color={color} label={t(labelKey)} />;
 }
-
-const styles = StyleSheet.create({
-  pill: {
-    flexShrink: 1,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-    ...shadows.floating,
-  },
-  label: { flexShrink: 1, fontSize: 14 },
-});
