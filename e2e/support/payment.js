@@ -1,6 +1,6 @@
 import { fillField, pressButton } from './actions';
 
-export const APPROVED_CARD_NUMBER = '4242 4242 4242 4242';
+const APPROVED_CARD_NUMBER = '4242 4242 4242 4242';
 export const DECLINED_CARD_NUMBER = '4000 0000 0000 0002';
 
 /** Presses the button whose label is the translation `key` with any amount. */
