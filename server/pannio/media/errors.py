@@ -43,6 +43,10 @@ class PdfEncryptedError(ValidationFailedError):
     code = "pdf_encrypted"
 
 
+class PdfTooComplexError(ValidationFailedError):
+    code = "pdf_too_complex"
+
+
 class FileUnsupportedError(ValidationFailedError):
     code = "file_unsupported"
 
