@@ -53,3 +53,12 @@ export async function renderScreen(
 export async function pressButton(name) {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }
+
+/** Presses the button of an open sheet that has the same `name` as the one that opened it. */
+export async function pressSheetButton(name) {
+  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}

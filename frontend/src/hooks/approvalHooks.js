@@ -9,7 +9,7 @@ import {
   listWorkshopCases,
   setVerdict,
 } from '../services/approvalService';
-import { reportConflict } from '../utils/conflicts';
+import { showConflictToast } from '../utils/errorToasts';
 import { queryKeys } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
@@ -55,7 +55,7 @@ export function useSetVerdict(applicationId, certificateId, action, onSuccess) {
       onSuccess();
     },
     onError: (error) => {
-      reportConflict(error);
+      showConflictToast(error);
       queryClient.invalidateQueries({ queryKey });
     },
   });

@@ -1,7 +1,6 @@
 import * as Linking from 'expo-linking';
 import { useTranslation } from '../i18n';
-import { showToast } from '../stores/toastStore';
-import { getErrorMessage } from '../utils/errorMessages';
+import { showErrorToast } from '../utils/errorToasts';
 import { useConfig } from './accountHooks';
 
 /** Returns the operator's privacy policy and legal notice, each as `{ label, icon, openLink }`. */
@@ -12,7 +11,7 @@ export function useLegalLinks() {
   async function openConfiguredUrl(fieldName) {
     const { data: config, error } = configQuery.data ? configQuery : await configQuery.refetch();
     if (config) await Linking.openURL(config[fieldName]);
-    else showToast(getErrorMessage(error), 'error');
+    else showErrorToast(error);
   }
 
   return [

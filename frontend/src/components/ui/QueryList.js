@@ -1,8 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { useTranslation } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 import { useBottomInset } from './bottomInset';
-import Button from './Button';
+import NextPageButton from './NextPageButton';
 import QueryPlaceholder from './QueryPlaceholder';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -13,7 +12,6 @@ import { useRefreshControl } from './useRefreshControl';
  *   <QueryList query={query} renderItem={(job) => <JobCard job={job} />} empty={<EmptyState … />} />
  */
 export default function QueryList({ query, renderItem, header, footer, empty, ...listProps }) {
-  const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
 
@@ -21,22 +19,13 @@ export default function QueryList({ query, renderItem, header, footer, empty, ..
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   }
 
-  const nextPageButton = (
-    <Button
-      variant="text"
-      label={t('common.showMore')}
-      isBusy={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  );
-
   return (
     <FlatList
       data={query.data}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={header}
       ListEmptyComponent={query.data ? empty : <QueryPlaceholder query={query} />}
-      ListFooterComponent={query.hasNextPage ? nextPageButton : footer}
+      ListFooterComponent={query.hasNextPage ? <NextPageButton query={query} /> : footer}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -27,6 +27,7 @@ export { default as KeyValueRow } from './KeyValueRow';
 export { default as ListCard } from './ListCard';
 export { default as ListRow } from './ListRow';
 export { default as MapScreen } from './MapScreen';
+export { default as NextPageButton } from './NextPageButton';
 export { default as Notice } from './Notice';
 export { default as OfflineBanner } from './OfflineBanner';
 export { default as PlaceholderScreen } from './PlaceholderScreen';

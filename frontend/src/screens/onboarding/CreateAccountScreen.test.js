@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildLogin } from '../../../test/builders/accounts';
 import { getRequestBodies, mockApi } from '../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../test/renderScreen';
 import CreateAccountScreen from './CreateAccountScreen';
 
 const DETAILS = { email: 'jonas@example.com', name: 'Jonas Weber', role: 'workshop_member' };
@@ -9,8 +9,8 @@ const DETAILS = { email: 'jonas@example.com', name: 'Jonas Weber', role: 'worksh
 async function submitDetails(params) {
   const { onNavigate } = await renderScreen(CreateAccountScreen, { role: null, params });
   await fireEvent.press(screen.getByRole('radio', { name: /Workshop/ }));
-  await fireEvent.changeText(screen.getByLabelText('Your name'), DETAILS.name);
-  if (!params) await fireEvent.changeText(screen.getByLabelText('Email'), ' Jonas@example.com');
+  await fillField('Your name', DETAILS.name);
+  if (!params) await fillField('Email', ' Jonas@example.com');
   await pressButton('Continue');
   return onNavigate;
 }

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildLogin } from '../../../test/builders/accounts';
 import { getRequestBodies, mockApi } from '../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../test/renderScreen';
 import { useLoginStore } from '../../stores/loginStore';
 import EmailCodeScreen from './EmailCodeScreen';
 
@@ -13,7 +13,7 @@ function renderEmailCode(params) {
 }
 
 async function submitCode(code) {
-  await fireEvent.changeText(screen.getByLabelText('Code'), code);
+  await fillField('Code', code);
   await pressButton('Sign in');
 }
 

@@ -3,7 +3,7 @@ import { openURL, useLinkingURL } from 'expo-linking';
 import { createTokenStorage } from '../../../test/adapters/tokenStorage';
 import { buildLogin } from '../../../test/builders/accounts';
 import { getRequestBodies, mockApi } from '../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../test/renderScreen';
 import { adapters } from '../../adapters';
 import { useLoginStore } from '../../stores/loginStore';
 import WelcomeScreen from './WelcomeScreen';
@@ -18,8 +18,8 @@ function renderWelcome({ url = null, storedToken } = {}) {
 
 async function submitPassword() {
   await renderWelcome();
-  await fireEvent.changeText(screen.getByLabelText('Email'), 'lena@example.com');
-  await fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+  await fillField('Email', 'lena@example.com');
+  await fillField('Password', 'a long password');
   await pressButton('Sign in');
 }
 
@@ -52,7 +52,7 @@ test('asks for an email link in the chosen language, without a password', async 
   await renderWelcome();
   await pressButton('Language: English');
   await fireEvent.press(screen.getByRole('radio', { name: /Deutsch/ }));
-  await fireEvent.changeText(screen.getByLabelText('E-Mail'), 'lena@example.com');
+  await fillField('E-Mail', 'lena@example.com');
 
   await pressButton('Anmeldelink per E-Mail');
 

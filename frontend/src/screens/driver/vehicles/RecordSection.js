@@ -1,24 +1,21 @@
-import { Button, ListCard, ListRow, QueryPlaceholder, Section } from '../../../components/ui';
-import { useTranslation } from '../../../i18n';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  NextPageButton,
+  QueryPlaceholder,
+  Section,
+} from '../../../components/ui';
 
 /** The rows of `query` above a button that adds one. `empty` holds the props of a `ListRow`. */
 export default function RecordSection({ title, query, renderRow, empty, addLabel, onAdd }) {
-  const { t } = useTranslation();
   return (
     <Section title={title}>
       {query.data ? (
         <ListCard>
           {query.data.length === 0 && <ListRow tone="neutral" {...empty} />}
           {query.data.map(renderRow)}
-          {query.hasNextPage && (
-            <Button
-              variant="text"
-              isCompact
-              label={t('common.showMore')}
-              isBusy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
+          {query.hasNextPage && <NextPageButton query={query} />}
           <Button variant="text" isCompact icon="add" label={addLabel} onPress={onAdd} />
         </ListCard>
       ) : (

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildServiceRecord } from '../../../../test/builders/vehicleRecords';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import ServiceRecordFormScreen from './ServiceRecordFormScreen';
 
 const RECORDS_PATH = '/vehicles/vehicle-1/service-records';
@@ -9,7 +9,7 @@ const RECORDS_PATH = '/vehicles/vehicle-1/service-records';
 async function submitRecord(record, textsByLabel) {
   await renderScreen(ServiceRecordFormScreen, { params: { vehicleId: 'vehicle-1', record } });
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireEvent.changeText(screen.getByLabelText(label), text);
+    await fillField(label, text);
   }
   await pressButton('Save');
 }

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import VehicleFormScreen from './VehicleFormScreen';
 
 const VALID_INPUT = {
@@ -15,7 +15,7 @@ async function submitForm(overrides) {
   mockApi.onGet('/vehicles').reply(200, buildPage([]));
   await renderScreen(VehicleFormScreen);
   for (const [label, text] of Object.entries({ ...VALID_INPUT, ...overrides })) {
-    await fireEvent.changeText(screen.getByLabelText(label), text);
+    await fillField(label, text);
   }
   await pressButton('Save');
 }

@@ -3,8 +3,8 @@ import { AppText, Icon, KeyValueRow, ListCard, Row } from '../../../components/u
 import { useTranslation } from '../../../i18n';
 import { colors } from '../../../theme/tokens';
 import { formatKilometres } from '../../../utils/numberFormat';
-import { formatAddress, formatServices } from '../../../utils/reviewLabels';
 import { joinDetails } from '../../../utils/text';
+import { formatAddress, formatServices } from '../../../utils/workshopLabels';
 
 export default function ApplicationFacts({ application }) {
   const { t } = useTranslation();

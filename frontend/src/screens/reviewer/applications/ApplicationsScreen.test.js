@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildApplicationSummary } from '../../../../test/builders/approvals';
 import { buildPage, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import ApplicationsScreen from './ApplicationsScreen';
 
 const HOUR_MS = 3_600_000;
@@ -49,7 +49,7 @@ test('filters by kind', async () => {
 test('restores the queue after a search without matches', async () => {
   await renderQueue();
   await pressButton('Search');
-  await fireEvent.changeText(screen.getByLabelText('Search'), 'kowalski');
+  await fillField('Search', 'kowalski');
 
   await pressButton('Show all');
 

@@ -6,8 +6,8 @@ import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { getCertificateTitle } from '../../../utils/certificateLabels';
 import { formatDate } from '../../../utils/dateFormat';
-import { formatAddress } from '../../../utils/reviewLabels';
 import { joinDetails } from '../../../utils/text';
+import { formatAddress } from '../../../utils/workshopLabels';
 import DocumentPreview from './DocumentPreview';
 import VerdictButtons from './VerdictButtons';
 

@@ -4,7 +4,7 @@ import { useDecideApplication } from '../../../hooks/approvalHooks';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { translateKey, useTranslation } from '../../../i18n';
 import { showToast } from '../../../stores/toastStore';
-import { reportConflict } from '../../../utils/conflicts';
+import { showConflictToast } from '../../../utils/errorToasts';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import RejectionSheet from './RejectionSheet';
 
@@ -43,7 +43,7 @@ export default function DecisionFooter({ application, queueKind, shouldReturn = 
     }
   }
 
-  const callbacks = { onSuccess: continueReview, onError: reportConflict };
+  const callbacks = { onSuccess: continueReview, onError: showConflictToast };
   const approval = useDecideApplication(id, 'approve', queueKind, callbacks);
   const rejection = useDecideApplication(id, 'reject', queueKind, callbacks);
 

@@ -6,7 +6,7 @@ import {
 } from '../../../../test/applicationCase';
 import { buildCertificate, buildDecision } from '../../../../test/builders/approvals';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton } from '../../../../test/renderScreen';
+import { pressButton, pressSheetButton } from '../../../../test/renderScreen';
 import { useToastStore } from '../../../stores/toastStore';
 
 const APPROVABLE = { allowedActions: ['check_certificates', 'reject', 'approve'] };
@@ -57,15 +57,11 @@ test('tells a reviewer who lost the race', async () => {
   expect(useToastStore.getState().toast.message).toMatch(/already been decided/);
 });
 
-async function confirmRejection() {
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1));
-}
-
 test('requires a reason for a rejection', async () => {
   await renderApplicationCase();
   await pressButton('Reject');
 
-  await confirmRejection();
+  await pressSheetButton('Reject');
 
   expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
@@ -75,7 +71,7 @@ test('requires a text for the reason "Other"', async () => {
   await pressButton('Reject');
   await fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
 
-  await confirmRejection();
+  await pressSheetButton('Reject');
 
   expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
 });
@@ -88,7 +84,7 @@ test('starts a rejection from the reason of the rejected document', async () => 
   });
   await pressButton('Reject');
 
-  await confirmRejection();
+  await pressSheetButton('Reject');
 
   await waitFor(() => expect(getRequestBodies('post', `${CASE_PATH}/reject`)).toEqual([rejection]));
 });

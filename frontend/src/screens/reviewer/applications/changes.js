@@ -1,5 +1,5 @@
 import { formatKilometres } from '../../../utils/numberFormat';
-import { formatAddress, formatServices } from '../../../utils/reviewLabels';
+import { formatAddress, formatServices } from '../../../utils/workshopLabels';
 
 const FIELD_FORMATTERS = {
   name: ({ name }) => name,

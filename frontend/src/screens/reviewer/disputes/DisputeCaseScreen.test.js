@@ -5,7 +5,7 @@ import {
   buildResolvedDispute,
 } from '../../../../test/builders/disputes';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import DisputeCaseScreen from './DisputeCaseScreen';
 
 const RESOLVE_URL = '/disputes/dispute-1/resolve';
@@ -28,12 +28,12 @@ function selectOutcome(name) {
 
 async function enterPartialRefund(text) {
   await selectOutcome('Refund part');
-  await fireEvent.changeText(screen.getByLabelText('Refund'), text);
+  await fillField('Refund', text);
 }
 
 async function settleWithReason(reason) {
   await pressButton('Settle dispute');
-  await fireEvent.changeText(await screen.findByLabelText('Reason for the decision'), reason);
+  await fillField('Reason for the decision', reason);
   await fireEvent.press(screen.getAllByRole('button', { name: 'Settle dispute' })[0]);
 }
 

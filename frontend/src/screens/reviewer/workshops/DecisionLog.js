@@ -1,5 +1,11 @@
 import DecisionRow from '../../../components/approvals/DecisionRow';
-import { AppText, Button, ListCard, QueryPlaceholder, Section } from '../../../components/ui';
+import {
+  AppText,
+  ListCard,
+  NextPageButton,
+  QueryPlaceholder,
+  Section,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 
 export default function DecisionLog({ query }) {
@@ -14,14 +20,7 @@ export default function DecisionLog({ query }) {
           {decisions.map((decision) => (
             <DecisionRow key={decision.id} decision={decision} />
           ))}
-          {query.hasNextPage && (
-            <Button
-              variant="text"
-              label={t('common.showMore')}
-              isBusy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
+          {query.hasNextPage && <NextPageButton query={query} />}
         </ListCard>
       )}
     </Section>

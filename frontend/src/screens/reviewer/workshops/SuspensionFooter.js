@@ -4,7 +4,7 @@ import { useWorkshopAction } from '../../../hooks/approvalHooks';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useTranslation } from '../../../i18n';
 import { showToast } from '../../../stores/toastStore';
-import { reportConflict } from '../../../utils/conflicts';
+import { showConflictToast } from '../../../utils/errorToasts';
 import { REQUIRED_TEXT } from '../../../utils/forms';
 
 const ACTION_OPTIONS = {
@@ -25,7 +25,7 @@ export default function SuspensionFooter({ workshop }) {
 
   const mutation = useWorkshopAction(workshop.id, action, {
     onSuccess: () => showToast(t(`reviewer.actionOutcomes.${action}`, { name: workshop.name })),
-    onError: reportConflict,
+    onError: showConflictToast,
   });
 
   return (

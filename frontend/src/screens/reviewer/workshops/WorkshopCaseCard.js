@@ -1,11 +1,10 @@
 import ApprovalStatusBadge from '../../../components/approvals/ApprovalStatusBadge';
 import CaseCard from '../../../components/approvals/CaseCard';
 import { Avatar, Badge } from '../../../components/ui';
-import { formatInteger, formatRating } from '../../../utils/numberFormat';
-import { formatAddress } from '../../../utils/reviewLabels';
+import { formatAddress, formatRatingSummary } from '../../../utils/workshopLabels';
 
 export default function WorkshopCaseCard({ workshop, onPress }) {
-  const { name, status, ratingAvg, ratingCount } = workshop;
+  const { name, status, ratingCount } = workshop;
   return (
     <CaseCard
       left={<Avatar name={name} />}
@@ -15,11 +14,7 @@ export default function WorkshopCaseCard({ workshop, onPress }) {
     >
       <ApprovalStatusBadge status={status} />
       {ratingCount > 0 && (
-        <Badge
-          tone="neutral"
-          icon="star"
-          label={`${formatRating(ratingAvg)} (${formatInteger(ratingCount)})`}
-        />
+        <Badge tone="neutral" icon="star" label={formatRatingSummary(workshop)} />
       )}
     </CaseCard>
   );

@@ -14,7 +14,7 @@ import { useDecisions, useWorkshopCase } from '../../../hooks/approvalHooks';
 import { useTranslation } from '../../../i18n';
 import { formatDate } from '../../../utils/dateFormat';
 import { formatKilometres } from '../../../utils/numberFormat';
-import { formatAddress, formatServices } from '../../../utils/reviewLabels';
+import { formatAddress, formatServices } from '../../../utils/workshopLabels';
 import DecisionLog from './DecisionLog';
 import MemberDocuments from './MemberDocuments';
 import SuspensionFooter from './SuspensionFooter';

@@ -1,7 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildDecision, buildWorkshopCase } from '../../../../test/builders/approvals';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import {
+  fillField,
+  pressButton,
+  pressSheetButton,
+  renderScreen,
+} from '../../../../test/renderScreen';
 import WorkshopCaseScreen from './WorkshopCaseScreen';
 
 const SUSPEND_PATH = '/workshops/workshop-1/suspend';
@@ -17,8 +22,8 @@ function renderWorkshopCase(overrides, decisions = []) {
 
 async function submitSuspension(reason) {
   await pressButton('Suspend');
-  await fireEvent.changeText(screen.getByLabelText('Reason for the workshop'), reason);
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Suspend' }).at(-1));
+  await fillField('Reason for the workshop', reason);
+  await pressSheetButton('Suspend');
 }
 
 test('requires a reason for a suspension', async () => {

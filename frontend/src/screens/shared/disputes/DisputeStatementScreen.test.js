@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildDispute } from '../../../../test/builders/disputes';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import DisputeStatementScreen from './DisputeStatementScreen';
 
 const STATEMENT_URL = '/jobs/job-1/dispute/statement';
@@ -13,7 +13,7 @@ async function renderFilledForm() {
     role: 'workshop_member',
     params: { jobId: 'job-1' },
   });
-  await fireEvent.changeText(await screen.findByLabelText('What happened?'), STATEMENT);
+  await fillField('What happened?', STATEMENT);
 }
 
 test("sends the workshop's statement", async () => {

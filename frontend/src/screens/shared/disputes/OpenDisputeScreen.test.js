@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDispute, buildDisputedJob } from '../../../../test/builders/disputes';
 import { buildBookedJob } from '../../../../test/builders/jobs';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import OpenDisputeScreen from './OpenDisputeScreen';
 
 const DISPUTE_URL = '/jobs/job-1/dispute';
@@ -11,7 +11,7 @@ const STATEMENT = 'The engine started by itself.';
 async function renderFormWithStatement() {
   mockApi.onGet('/jobs/job-1').reply(200, buildBookedJob({ status: 'en_route' }));
   await renderScreen(OpenDisputeScreen, { params: { jobId: 'job-1', jobStatus: 'en_route' } });
-  await fireEvent.changeText(await screen.findByLabelText('What happened?'), STATEMENT);
+  await fillField('What happened?', STATEMENT);
 }
 
 test('sends a late cancellation as a dispute', async () => {

@@ -9,9 +9,8 @@ import {
 import { usePushPermission } from '../../../hooks/pushHooks';
 import { useTranslation } from '../../../i18n';
 import { useOpenNotification } from '../../../navigation/notificationRouting';
-import { showToast } from '../../../stores/toastStore';
 import { formatDay } from '../../../utils/dateFormat';
-import { getErrorMessage } from '../../../utils/errorMessages';
+import { showErrorToast } from '../../../utils/errorToasts';
 import NotificationCard from './NotificationCard';
 
 export default function InboxScreen() {
@@ -21,9 +20,7 @@ export default function InboxScreen() {
   const unreadCount = useUnreadNotificationCount();
   const isPushOff = usePushPermission()?.isGranted === false;
   const openNotification = useOpenNotification(navigation.navigate);
-  const markRead = useMarkNotificationsRead({
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
-  });
+  const markRead = useMarkNotificationsRead({ onError: showErrorToast });
 
   function renderNotification(notification, index) {
     const card = (

@@ -6,9 +6,8 @@ import { useUpdateProfile } from '../../../hooks/profileHooks';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useUploads } from '../../../hooks/useUploads';
 import { useTranslation } from '../../../i18n';
-import { showToast } from '../../../stores/toastStore';
 import { colors } from '../../../theme/tokens';
-import { getErrorMessage } from '../../../utils/errorMessages';
+import { showErrorToast } from '../../../utils/errorToasts';
 import { buildImageSource } from '../../../utils/mediaSources';
 
 const AVATAR_SIZE = 82;
@@ -26,7 +25,7 @@ export default function AvatarPicker({ user }) {
     mutation.mutate(
       { avatarMediaId: media.id },
       {
-        onError: (error) => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
         onSettled: () => uploader.removeUpload(key),
       },
     );

@@ -3,7 +3,12 @@ import { buildUser } from '../../../../test/builders/accounts';
 import { buildMedia } from '../../../../test/builders/media';
 import { chooseFromLibrary } from '../../../../test/mediaPicker';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import {
+  fillField,
+  pressButton,
+  pressSheetButton,
+  renderScreen,
+} from '../../../../test/renderScreen';
 import { useCurrentUser, useLoginStore } from '../../../stores/loginStore';
 import ProfileScreen from './ProfileScreen';
 
@@ -21,14 +26,14 @@ async function renderProfile(userOverrides) {
 
 async function saveField(rowName, label, text) {
   await pressButton(rowName);
-  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await fillField(label, text);
   await pressButton('Save');
 }
 
 /** Presses the button `name`, and then the one of the same name in its confirmation sheet. */
 async function pressAndConfirm(name) {
   await pressButton(name);
-  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await pressSheetButton(name);
 }
 
 test('shows the new name after saving it', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, KeyValueRow, ListCard, Section } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { formatAddress, formatServices } from '../../../utils/reviewLabels';
+import { formatAddress, formatServices } from '../../../utils/workshopLabels';
 
 /** The details among `values` that a reviewer checks, and the way to change them. */
 export default function DetailsSection({ title, values, applicant: { application, allowedKind } }) {

@@ -1,7 +1,6 @@
 import { useMembership } from '../../../hooks/membershipHooks';
 import { useSetAvailability } from '../../../hooks/workshopJobHooks';
-import { showToast } from '../../../stores/toastStore';
-import { getErrorMessage } from '../../../utils/errorMessages';
+import { showErrorToast } from '../../../utils/errorToasts';
 
 function getAvailability({ workshop, member }) {
   if (workshop?.status === 'closed') return 'closed';
@@ -12,8 +11,6 @@ function getAvailability({ workshop, member }) {
 /** `availability` is "available", "unavailable", "suspended" or "closed". */
 export function useAvailability() {
   const membership = useMembership().data ?? {};
-  const mutation = useSetAvailability({
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
-  });
+  const mutation = useSetAvailability({ onError: showErrorToast });
   return { workshop: membership.workshop, availability: getAvailability(membership), mutation };
 }

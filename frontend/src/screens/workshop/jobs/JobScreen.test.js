@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildLocation } from '../../../../test/adapters/location';
 import {
   buildBookedJob,
@@ -7,7 +7,7 @@ import {
   buildTimestamp,
 } from '../../../../test/builders/jobs';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton } from '../../../../test/renderScreen';
+import { fillField, pressButton } from '../../../../test/renderScreen';
 import { renderWorkshopJob } from '../../../../test/renderWorkshopJob';
 import JobScreen from './JobScreen';
 
@@ -101,7 +101,7 @@ test('requires a reason to cancel', async () => {
 test('cancels with the typed reason', async () => {
   await renderWorkshopJob(JobScreen, BOOKED_JOB);
   await pressButton('Cancel job');
-  await fireEvent.changeText(screen.getByLabelText('Reason for the driver'), 'No van');
+  await fillField('Reason for the driver', 'No van');
 
   await pressButton('Cancel and refund');
 

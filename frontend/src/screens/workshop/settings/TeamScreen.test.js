@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { mockApplicant } from '../../../../test/builders/applicant';
 import { buildMembership } from '../../../../test/builders/membership';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import TeamScreen from './TeamScreen';
 
 const INVITATIONS_PATH = '/workshops/workshop-1/invitations';
@@ -29,7 +29,7 @@ async function renderTeam(overrides) {
 
 async function inviteMechanic(email) {
   await pressButton('Invite a mechanic');
-  await fireEvent.changeText(screen.getByLabelText("Mechanic's email"), email);
+  await fillField("Mechanic's email", email);
   await pressButton('Send invitation');
 }
 

@@ -7,7 +7,7 @@ import {
   mockNewApplicant,
 } from '../../../../../test/builders/applicant';
 import { getRequestBodies, mockApi } from '../../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../../test/renderScreen';
 import ApplicationFormScreen from './ApplicationFormScreen';
 
 const POSTCODE_CENTRE = { lat: 52.486, lng: 13.439 };
@@ -18,10 +18,6 @@ function renderForm() {
     .reply(200, { postcode: '12045', city: 'Berlin', ...POSTCODE_CENTRE });
   mockApi.onPost('/applications').reply(201, buildApplication());
   return renderScreen(ApplicationFormScreen, { role: 'workshop_member' });
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function openAddressStep() {

@@ -1,8 +1,8 @@
 import { ListCard, ListRow, Notice, Section } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { formatKilometres } from '../../../../utils/numberFormat';
-import { formatAddress, formatServices } from '../../../../utils/reviewLabels';
 import { joinDetails } from '../../../../utils/text';
+import { formatAddress, formatServices } from '../../../../utils/workshopLabels';
 import DocumentList from '../documents/DocumentList';
 import OptionalDocuments from '../documents/OptionalDocuments';
 import { useDocuments } from '../documents/useDocuments';

@@ -5,6 +5,7 @@ import { useDisclosure } from '../../../../hooks/useDisclosure';
 import { useTranslation } from '../../../../i18n';
 import { formatShortDate } from '../../../../utils/dateFormat';
 import { joinDetails } from '../../../../utils/text';
+import { formatAddress } from '../../../../utils/workshopLabels';
 
 export default function ReceivedInvitationCard({ invitation: { id, workshop, expiresAt } }) {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export default function ReceivedInvitationCard({ invitation: { id, workshop, exp
       <WorkshopIdentity workshop={workshop} />
       <AppText variant="caption" isMuted>
         {joinDetails(
-          `${workshop.address}, ${workshop.postcode} ${workshop.city}`,
+          formatAddress(workshop),
           t('team.validUntil', { date: formatShortDate(expiresAt) }),
         )}
       </AppText>

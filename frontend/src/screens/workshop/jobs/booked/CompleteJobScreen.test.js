@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildBookedJob } from '../../../../../test/builders/jobs';
 import { buildMedia } from '../../../../../test/builders/media';
 import { chooseFromLibrary } from '../../../../../test/mediaPicker';
 import { getRequestBodies, mockApi } from '../../../../../test/mockApi';
-import { pressButton } from '../../../../../test/renderScreen';
+import { fillField, pressButton } from '../../../../../test/renderScreen';
 import { renderWorkshopJob } from '../../../../../test/renderWorkshopJob';
 import CompleteJobScreen from './CompleteJobScreen';
 
@@ -38,7 +38,7 @@ test('disables "Mark done" while one of the photos has failed', async () => {
 test('sends the photo and the note', async () => {
   mockApi.onPost(MARK_DONE_URL).reply(200, {});
   await addUploadedPhoto();
-  await fireEvent.changeText(screen.getByLabelText('What you did'), 'New terminal');
+  await fillField('What you did', 'New terminal');
 
   await pressButton('Mark done');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildJob, buildOffer } from '../../../../../test/builders/jobs';
 import { getRequestBodies, mockApi } from '../../../../../test/mockApi';
-import { pressButton } from '../../../../../test/renderScreen';
+import { fillField, pressButton } from '../../../../../test/renderScreen';
 import { renderWorkshopJob } from '../../../../../test/renderWorkshopJob';
 import SendOfferScreen from './SendOfferScreen';
 
@@ -11,10 +11,6 @@ function renderForm(overrides) {
   mockApi.onPost(OFFERS_URL).reply(201, buildOffer());
   const job = buildJob({ allowedActions: ['send_offer'], ...overrides });
   return renderWorkshopJob(SendOfferScreen, job);
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function submitOffer(texts) {

@@ -1,0 +1,16 @@
+import { useTranslation } from '../../i18n';
+import Button from './Button';
+
+/** Loads the next page of a `usePagedQuery`. */
+export default function NextPageButton({ query }) {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      variant="text"
+      label={t('common.showMore')}
+      isBusy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
+}
