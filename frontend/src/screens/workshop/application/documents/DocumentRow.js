@@ -12,8 +12,10 @@ function buildRowProps({ kind, media, fileName, verdict, isUnsent, isLost, isExp
   if (!media) rowProps.icon = CERTIFICATE_ICONS[kind];
   if (isUnsent || verdict === 'rejected') rowProps.subtitle = fileName ?? media.fileName;
   if (isExpired) return rowProps;
-  if (isUnsent) rowProps.right = !isLost && <Badge icon="checkmark" label={t('application.ready')} />;
-  if (verdict === 'pending') rowProps.right = <Badge tone="warning" label={t('approval.unchecked')} />;
+  if (isUnsent)
+    rowProps.right = !isLost && <Badge icon="checkmark" label={t('application.ready')} />;
+  if (verdict === 'pending')
+    rowProps.right = <Badge tone="warning" label={t('approval.unchecked')} />;
   return rowProps;
 }
 

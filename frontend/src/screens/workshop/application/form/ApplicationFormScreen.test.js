@@ -104,7 +104,7 @@ test('asks for the document that an added service requires', async () => {
   await renderForm();
   await pressButton(/Services/);
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Brakes' }));
+  await fireEvent.press(await screen.findByRole('checkbox', { name: /Brakes/ }));
   await pressButton('Done');
 
   expect(await screen.findByText('One document is still needed.')).toBeOnTheScreen();
