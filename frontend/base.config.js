@@ -22,7 +22,13 @@ module.exports = {
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, require(`./permissionTexts/${language}.json`)]),
   ),
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_ID,
     // The offline cache holds plates and positions.

@@ -1,11 +1,11 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as NavigationTheme } from '@react-navigation/native';
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 import { colors } from './tokens';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperTheme.colors,
     primary: colors.primary,
     onSurface: colors.text,
     surfaceVariant: colors.track,
@@ -15,6 +15,6 @@ export const paperTheme = {
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
+  ...NavigationTheme,
+  colors: { ...NavigationTheme.colors, primary: colors.primary, background: colors.background },
 };
