@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from pannio.accounts.models import Login, Role, User
@@ -15,6 +15,8 @@ TOKEN_ALGORITHM = "HS256"
 # A breakdown app is opened rarely, and must not ask for a sign-in at the roadside.
 LOGIN_TTL = timedelta(days=365)
 REVIEWER_LOGIN_TTL = timedelta(hours=12)
+
+SELECT_LOGIN = select(Login).where(Login.id == bindparam("id"))
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -35,7 +37,7 @@ def authenticate_token(session: Session, settings: Settings, token: str, now: da
         claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("bearer token is invalid") from error
-    login = session.get(Login, UUID(claims["jti"]))
+    login = session.scalar(SELECT_LOGIN, {"id": UUID(claims["jti"])})
     if login is None or login.expires_at <= now:
         raise UnauthenticatedError("bearer token is revoked or expired")
     return login

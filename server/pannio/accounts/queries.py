@@ -1,16 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from pannio.accounts.models import Role, User
+from pannio.core.row_locks import build_lock_statement
+
+LOCK_USER = build_lock_statement(User, User.id == bindparam("id"))
 
 
 def lock_user(session: Session, user_id: UUID) -> User:
-    """Lock and reread the user's row. The lock order is user, workshop, job."""
-    return session.get_one(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return session.scalars(LOCK_USER, {"id": user_id}).one()
 
 
 def lock_user_by_email(session: Session, email: str) -> User | None:

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, or_
+from sqlalchemy import and_, bindparam, or_
 from sqlalchemy.orm import Session
 
 from pannio.accounts.models import User
@@ -18,11 +18,19 @@ from pannio.booking.request_validation import (
 from pannio.booking.schemas import CreateJobRequest, UpdateJobRequest
 from pannio.core.errors import ValidationFailedError
 from pannio.core.rate_limits import RateLimit, enforce_rate_limit
+from pannio.core.row_locks import build_lock_statement
 from pannio.jobs.access import lock_job_access
 from pannio.jobs.deadlines import REQUEST_TTL, has_timed_out
 from pannio.jobs.dispatch import REDISPATCH_DELAY, close_unreachable_recipients, dispatch_request
-from pannio.jobs.models import ONGOING_STATUSES, Actor, AttachmentPurpose, Job, JobStatus, JobType
-from pannio.jobs.queries import lock_jobs
+from pannio.jobs.models import (
+    IS_ONGOING_EMERGENCY,
+    Actor,
+    AttachmentPurpose,
+    Job,
+    JobStatus,
+    JobType,
+)
+from pannio.jobs.queries import lock_job, lock_jobs
 from pannio.jobs.service import list_attached_media, publish_job_event, replace_attachments
 from pannio.jobs.transitions import WIDENED_RADIUS_KM, Action
 from pannio.media.models import MediaKind
@@ -34,6 +42,16 @@ from pannio.offers.service import close_offer
 INITIAL_RADII_KM = {JobType.EMERGENCY: 15, JobType.SERVICE: 25}
 REQUEST_RATE_LIMIT = RateLimit("create_request", max_hits=30, window=timedelta(hours=1))
 
+# Ids only, because there is usually no match and describing every column is not free.
+LOCK_EXISTING_JOB_IDS = build_lock_statement(
+    Job,
+    Job.driver_id == bindparam("driver_id"),
+    or_(
+        Job.idempotency_key == bindparam("idempotency_key"),
+        and_(Job.type == bindparam("job_type"), IS_ONGOING_EMERGENCY),
+    ),
+).with_only_columns(Job.id)
+
 
 def create_request(session: Session, driver: User, request: CreateJobRequest, now: datetime) -> Job:
     """Create and dispatch a job, unless `request` is a retry or a second emergency."""
@@ -43,10 +61,18 @@ def create_request(session: Session, driver: User, request: CreateJobRequest, no
         return job
     validate_request(request, now)
     enforce_rate_limit(session, REQUEST_RATE_LIMIT, driver.id, now)
-    vehicle = get_requested_vehicle(session, driver.id, request)
+    job = insert_request(session, driver.id, request, now)
+    dispatch_request(session, job, now)
+    return job
+
+
+def insert_request(
+    session: Session, driver_id: UUID, request: CreateJobRequest, now: datetime
+) -> Job:
+    vehicle = get_requested_vehicle(session, driver_id, request)
     position = resolve_position(request)
     job = Job(
-        driver_id=driver.id,
+        driver_id=driver_id,
         idempotency_key=request.idempotency_key,
         type=request.type,
         category=request.category and request.category.value,
@@ -71,18 +97,15 @@ def create_request(session: Session, driver: User, request: CreateJobRequest, no
     attach_request_media(session, job, request.media_ids)
     session.add(job)
     session.flush()
-    dispatch_request(session, job, now)
     return job
 
 
 def find_existing_job(
     session: Session, driver_id: UUID, idempotency_key: str, job_type: JobType, now: datetime
 ) -> Job | None:
-    job_filter = Job.idempotency_key == idempotency_key
-    if job_type is JobType.EMERGENCY:
-        is_ongoing_emergency = and_(Job.type == job_type, Job.status.in_(ONGOING_STATUSES))
-        job_filter = or_(job_filter, is_ongoing_emergency)
-    jobs = lock_jobs(session, Job.driver_id == driver_id, job_filter)
+    parameters = {"driver_id": driver_id, "idempotency_key": idempotency_key, "job_type": job_type}
+    job_ids = session.scalars(LOCK_EXISTING_JOB_IDS, parameters)
+    jobs = [lock_job(session, job_id) for job_id in job_ids]
     for job in jobs:
         if job.idempotency_key == idempotency_key:
             return job

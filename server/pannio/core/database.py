@@ -39,7 +39,9 @@ class Database:
             try:
                 yield session
             finally:
-                await run_in_threadpool(session.close)
+                # After a commit, the session holds no connection that it would have to return.
+                if session.in_transaction():
+                    await run_in_threadpool(session.close)
 
     async def run_transaction(
         self,

@@ -1,4 +1,8 @@
-"""Route dependencies. They are async so that resolving them costs no thread switch."""
+"""Route dependencies.
+
+They are async so that resolving them costs no thread switch. They call `get_runtime` directly,
+because FastAPI walks a dependency's subtree again at each use, even when its value is cached.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
@@ -19,12 +23,14 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 AppRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def get_session(runtime: AppRuntime) -> AsyncIterator[Session]:
+async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
+    runtime = await get_runtime(connection)
     async with runtime.database.open_request_session() as session:
         yield session
 
 
-async def get_current_time(runtime: AppRuntime) -> datetime:
+async def get_current_time(connection: HTTPConnection) -> datetime:
+    runtime = await get_runtime(connection)
     return runtime.providers.clock.get_current_time()
 
 

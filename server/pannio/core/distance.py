@@ -1,11 +1,12 @@
 """Great-circle distance, and the bounding box that lets an index narrow a radius search."""
 
 import math
-from typing import NamedTuple, Protocol
+from typing import Any, NamedTuple, Protocol
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func
 
 EARTH_RADIUS_KM = 6371.0088
+DEGREES_PER_KM = math.degrees(1 / EARTH_RADIUS_KM)
 
 
 class Located(Protocol):
@@ -21,6 +22,11 @@ class Position(NamedTuple):
     lng: float
 
 
+class SqlPosition(NamedTuple):
+    lat: SQLColumnExpression[float]
+    lng: SQLColumnExpression[float]
+
+
 def compute_distance_km(origin: Located, destination: Located) -> float:
     haversine = (
         math.sin(math.radians(destination.lat - origin.lat) / 2) ** 2
@@ -31,28 +37,27 @@ def compute_distance_km(origin: Located, destination: Located) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(min(haversine, 1)))
 
 
-def build_distance_km(
-    lat: SQLColumnExpression[float], lng: SQLColumnExpression[float], origin: Located
-) -> ColumnElement[float]:
-    """Return `compute_distance_km` as a SQL expression over the columns `lat` and `lng`."""
-    haversine = func.power(func.sind((lat - origin.lat) * 0.5), 2) + math.cos(
-        math.radians(origin.lat)
-    ) * func.cosd(lat) * func.power(func.sind((lng - origin.lng) * 0.5), 2)
+def build_distance_km(origin: SqlPosition, destination: SqlPosition) -> ColumnElement[float]:
+    """Return `compute_distance_km` as a SQL expression."""
+    lat_term = func.power(func.sind((destination.lat - origin.lat) * 0.5), 2)
+    lng_term = func.power(func.sind((destination.lng - origin.lng) * 0.5), 2)
+    haversine = lat_term + func.cosd(origin.lat) * func.cosd(destination.lat) * lng_term
     return 2 * EARTH_RADIUS_KM * func.asin(func.sqrt(func.least(haversine, 1)))
 
 
+def build_point(position: SqlPosition) -> ColumnElement[Any]:
+    return func.point(position.lng, position.lat)
+
+
 def build_bounding_box_filter(
-    lat: SQLColumnExpression[float],
-    lng: SQLColumnExpression[float],
-    centre: Located,
-    radius_km: float,
+    position: SqlPosition, centre: SqlPosition, radius_km: SQLColumnExpression[Any]
 ) -> ColumnElement[bool]:
     """Return a filter for a GiST index on `point(lng, lat)` that keeps the whole circle."""
-    lat_delta = math.degrees(radius_km / EARTH_RADIUS_KM)
-    poleward_lat = min(abs(centre.lat) + lat_delta, 89.9)
-    lng_delta = lat_delta / math.cos(math.radians(poleward_lat))
+    lat_delta = radius_km * DEGREES_PER_KM
+    poleward_lat = func.least(func.abs(centre.lat) + lat_delta, 89.9)
+    lng_delta = lat_delta / func.cosd(poleward_lat, type_=Double)
     box = func.box(
         func.point(centre.lng - lng_delta, centre.lat - lat_delta),
         func.point(centre.lng + lng_delta, centre.lat + lat_delta),
     )
-    return func.point(lng, lat).bool_op("<@")(box)
+    return build_point(position).bool_op("<@")(box)

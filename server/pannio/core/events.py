@@ -6,7 +6,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from pannio.core.schemas import ApiModel
@@ -15,6 +15,11 @@ EVENT_CHANNEL = "pannio_events"
 LOGIN_REVOCATION_CHANNEL = "pannio_login_revocations"
 # A NOTIFY payload must be under 8,000 bytes, and each recipient takes 39.
 MAX_RECIPIENTS_PER_PAYLOAD = 180
+
+# Compact JSON has no line break. Lines are cheaper to bind than an array, which needs escaping.
+PAYLOAD_SEPARATOR = "\n"
+PAYLOADS = func.unnest(func.string_to_array(bindparam("payloads", type_=Text), PAYLOAD_SEPARATOR))
+SEND_PAYLOADS = select(func.pg_notify(bindparam("channel"), PAYLOADS))
 
 
 class MessageEvent(ApiModel):
@@ -54,7 +59,7 @@ class NotificationEvent(ApiModel):
 
 
 class HeartbeatEvent(ApiModel):
-    """Sent on an idle socket, because JavaScript cannot observe the protocol's ping frames."""
+    """Sent periodically, because JavaScript cannot observe the protocol's ping frames."""
 
     type: Literal["heartbeat"] = "heartbeat"
 
@@ -72,14 +77,29 @@ class EventEnvelope(ApiModel):
 
 def publish_event(session: Session, user_ids: Iterable[UUID], event: Event) -> None:
     """Send `event` to the sockets of `user_ids`, on every API process, when `session` commits."""
+    publish_events(session, user_ids, [event])
+
+
+def publish_events(session: Session, user_ids: Iterable[UUID], events: Iterable[Event]) -> None:
     recipient_ids = list(user_ids)
-    for start in range(0, len(recipient_ids), MAX_RECIPIENTS_PER_PAYLOAD):
-        batch = recipient_ids[start : start + MAX_RECIPIENTS_PER_PAYLOAD]
-        payload = EventEnvelope(user_ids=batch, event=event).model_dump_json()
-        session.execute(select(func.pg_notify(EVENT_CHANNEL, payload)))
+    batches = [
+        recipient_ids[start : start + MAX_RECIPIENTS_PER_PAYLOAD]
+        for start in range(0, len(recipient_ids), MAX_RECIPIENTS_PER_PAYLOAD)
+    ]
+    payloads = [
+        EventEnvelope(user_ids=batch, event=event).model_dump_json()
+        for event in events
+        for batch in batches
+    ]
+    send_payloads(session, EVENT_CHANNEL, payloads)
 
 
 def publish_login_revocation(session: Session, login_ids: Iterable[UUID]) -> None:
     """Close the sockets of `login_ids`, on every API process, when `session` commits."""
-    for login_id in login_ids:
-        session.execute(select(func.pg_notify(LOGIN_REVOCATION_CHANNEL, str(login_id))))
+    send_payloads(session, LOGIN_REVOCATION_CHANNEL, [str(login_id) for login_id in login_ids])
+
+
+def send_payloads(session: Session, channel: str, payloads: list[str]) -> None:
+    if payloads:
+        parameters = {"channel": channel, "payloads": PAYLOAD_SEPARATOR.join(payloads)}
+        session.execute(SEND_PAYLOADS, parameters)

@@ -6,13 +6,29 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import case, delete
+from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from pannio.core.errors import RateLimitedError
 from pannio.core.models import RateLimitCounter
 from pannio.core.runtime import Runtime
+
+IS_CURRENT_WINDOW = RateLimitCounter.expires_at > bindparam("now")
+COUNT_HIT = (
+    insert(RateLimitCounter)
+    .values(key=bindparam("key_hash"), hit_count=1, expires_at=bindparam("window_end"))
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "hit_count": case((IS_CURRENT_WINDOW, RateLimitCounter.hit_count + 1), else_=1),
+            "expires_at": case(
+                (IS_CURRENT_WINDOW, RateLimitCounter.expires_at), else_=bindparam("window_end")
+            ),
+        },
+    )
+    .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+)
 
 
 @dataclass(frozen=True)
@@ -30,20 +46,8 @@ def enforce_rate_limit(
     The hit is part of the caller's transaction. To count failed attempts, commit before trying.
     """
     key = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
-    counter = RateLimitCounter
-    is_current = counter.expires_at > now
-    hit_count, expires_at = session.execute(
-        insert(counter)
-        .values(key=key, hit_count=1, expires_at=now + limit.window)
-        .on_conflict_do_update(
-            index_elements=[counter.key],
-            set_={
-                "hit_count": case((is_current, counter.hit_count + 1), else_=1),
-                "expires_at": case((is_current, counter.expires_at), else_=now + limit.window),
-            },
-        )
-        .returning(counter.hit_count, counter.expires_at)
-    ).one()
+    parameters = {"key_hash": key, "now": now, "window_end": now + limit.window}
+    hit_count, expires_at = session.connection().execute(COUNT_HIT, parameters).one()
     if hit_count > limit.max_hits:
         retry_after_seconds = math.ceil((expires_at - now).total_seconds())
         raise RateLimitedError(

@@ -19,6 +19,8 @@ from pannio.workshops.models import WorkshopMember
 from pannio.workshops.queries import find_membership
 from pannio.workshops.visibility import is_member_approved, is_workshop_approved
 
+MAX_LISTED_REQUESTS = 100
+
 JobGroup = Literal["active", "past"]
 
 
@@ -64,6 +66,7 @@ def list_open_requests(
         .join(JobRecipient)
         .where(JobRecipient.workshop_id == workshop_id, JobRecipient.is_open, Job.expires_at > now)
         .order_by(Job.type != JobType.EMERGENCY, Job.created_at.desc())
+        .limit(MAX_LISTED_REQUESTS)
     ).all()
     job_ids = [job.id for job in jobs]
     offer_counts = count_open_offers(session, job_ids, workshop_id, now)

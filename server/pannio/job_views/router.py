@@ -35,6 +35,7 @@ def get_job(
 def list_requests(
     member: CurrentMember, session: DatabaseSession, now: CurrentTime
 ) -> Page[RequestSummary]:
+    """List at most 100 open requests: emergencies before service requests, each newest first."""
     return Page(items=lists.list_open_requests(session, member, now))
 
 

@@ -3,55 +3,85 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, literal, select, true, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import CTE, Select, bindparam, func, or_, select, true, update
+from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.orm import Session
 
-from pannio.core.distance import build_bounding_box_filter, build_distance_km
+from pannio.core.distance import SqlPosition, build_bounding_box_filter, build_distance_km
 from pannio.jobs.models import Job, JobRecipient, JobType
-from pannio.jobs.queries import lock_jobs
-from pannio.jobs.transitions import WIDENED_RADIUS_KM
-from pannio.notifications.service import notify
-from pannio.workshops.models import ServiceCategory, Workshop
-from pannio.workshops.visibility import build_available_filter, list_approved_mechanic_ids
+from pannio.notifications.service import notify_about_jobs
+from pannio.workshops.models import WORKSHOP_POSITION, ServiceCategory, Workshop, WorkshopMember
+from pannio.workshops.visibility import (
+    build_approved_filter,
+    build_available_filter,
+    list_approved_mechanic_ids,
+)
 
 # A request and a workshop that become visible in overlapping transactions miss each other. A
 # second dispatch after this delay closes that gap without a lock on the request's path.
 REDISPATCH_DELAY = timedelta(seconds=3)
 
+JOB_POSITION = SqlPosition(Job.lat, Job.lng)
+IS_WITHIN_REACH = build_distance_km(JOB_POSITION, WORKSHOP_POSITION) <= func.least(
+    Job.radius_km, Workshop.radius_km
+)
+OFFERS_REQUESTED_SERVICE = or_(
+    Job.type == JobType.EMERGENCY,
+    Job.category == ServiceCategory.OTHER.value,
+    Workshop.services.contains(array([Job.category])),
+)
+SELECT_MATCHES = (
+    select(Job.id, Workshop.id, true())
+    .join(Workshop, IS_WITHIN_REACH)
+    .where(build_available_filter(bindparam("now")), OFFERS_REQUESTED_SERVICE)
+)
 
-def build_reach_filter(
-    model: type[Workshop] | type[Job], origin: Job | Workshop
-) -> ColumnElement[bool]:
-    """Match the rows of `model` whose distance from `origin` is within both radii."""
-    max_radius_km = min(origin.radius_km, WIDENED_RADIUS_KM)
-    distance_km = build_distance_km(model.lat, model.lng, origin)
-    return and_(
-        build_bounding_box_filter(model.lat, model.lng, origin, max_radius_km),
-        distance_km <= func.least(model.radius_km, origin.radius_km),
+
+def build_recipient_upsert(matches: Select[UUID, UUID, bool]) -> CTE:
+    """Make each of `matches` an open recipient, and return those that were not one yet."""
+    return (
+        insert(JobRecipient)
+        .from_select(["job_id", "workshop_id", "is_open"], matches)
+        .on_conflict_do_update(
+            index_elements=["job_id", "workshop_id"],
+            set_={"is_open": true()},
+            where=~JobRecipient.is_open,
+        )
+        .returning(JobRecipient.job_id, JobRecipient.workshop_id)
+        .cte()
     )
+
+
+NEW_RECIPIENTS = build_recipient_upsert(
+    SELECT_MATCHES.where(
+        Job.id == bindparam("id"),
+        build_bounding_box_filter(WORKSHOP_POSITION, JOB_POSITION, Job.radius_km),
+    )
+)
+DISPATCH_REQUEST = (
+    select(WorkshopMember.user_id)
+    .join(NEW_RECIPIENTS, NEW_RECIPIENTS.c.workshop_id == WorkshopMember.workshop_id)
+    .where(build_approved_filter(WorkshopMember, bindparam("now")))
+)
+
+NEW_REQUESTS = build_recipient_upsert(
+    SELECT_MATCHES.where(
+        Workshop.id == bindparam("id"),
+        Job.expires_at > bindparam("now"),
+        build_bounding_box_filter(JOB_POSITION, WORKSHOP_POSITION, Workshop.radius_km),
+    )
+    .order_by(Job.id)
+    .with_for_update(of=Job, key_share=True)
+)
+DISPATCH_OPEN_REQUESTS = select(Job.id, Job.type).join(
+    NEW_REQUESTS, NEW_REQUESTS.c.job_id == Job.id
+)
 
 
 def dispatch_request(session: Session, job: Job, now: datetime) -> None:
     """Notify the workshops within reach that do not have `job` yet. The caller holds its lock."""
-    workshops = select(literal(job.id), Workshop.id, true()).where(
-        build_available_filter(now), build_reach_filter(Workshop, job)
-    )
-    if job.type is JobType.SERVICE and job.category != ServiceCategory.OTHER:
-        workshops = workshops.where(Workshop.services.contains([job.category]))
-    workshop_ids = session.scalars(
-        insert(JobRecipient)
-        .from_select(["job_id", "workshop_id", "is_open"], workshops)
-        .on_conflict_do_update(
-            index_elements=["job_id", "workshop_id"],
-            set_={"is_open": True},
-            where=~JobRecipient.is_open,
-        )
-        .returning(JobRecipient.workshop_id)
-    ).all()
-    if workshop_ids:
-        user_ids = list_approved_mechanic_ids(session, workshop_ids, now)
-        notify(session, user_ids, f"{job.type}_requested", now, job_id=job.id)
+    user_ids = session.scalars(DISPATCH_REQUEST, {"id": job.id, "now": now}).all()
+    notify_about_jobs(session, user_ids, f"{job.type}_requested", now, [job.id])
 
 
 def dispatch_open_requests(session: Session, workshop: Workshop, now: datetime) -> None:
@@ -59,8 +89,11 @@ def dispatch_open_requests(session: Session, workshop: Workshop, now: datetime) 
 
     Call it after any change that can add requests: availability, approval, radius, pin, services.
     """
-    for job in lock_jobs(session, Job.expires_at > now, build_reach_filter(Job, workshop)):
-        dispatch_request(session, job, now)
+    jobs = session.execute(DISPATCH_OPEN_REQUESTS, {"id": workshop.id, "now": now}).all()
+    user_ids = list_approved_mechanic_ids(session, [workshop.id], now)
+    for job_type in JobType:
+        job_ids = [job.id for job in jobs if job.type is job_type]
+        notify_about_jobs(session, user_ids, f"{job_type}_requested", now, job_ids)
 
 
 def close_unreachable_recipients(session: Session, job: Job) -> list[UUID]:
@@ -68,9 +101,10 @@ def close_unreachable_recipients(session: Session, job: Job) -> list[UUID]:
     statement = (
         update(JobRecipient)
         .where(
-            JobRecipient.job_id == job.id,
+            Job.id == job.id,
+            JobRecipient.job_id == Job.id,
             JobRecipient.workshop_id == Workshop.id,
-            ~build_reach_filter(Workshop, job),
+            ~IS_WITHIN_REACH,
         )
         .values(is_open=False)
         .returning(JobRecipient.workshop_id)

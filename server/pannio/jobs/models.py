@@ -41,6 +41,10 @@ class JobStatus(StrEnum):
 STARTED_STATUSES = (JobStatus.EN_ROUTE, JobStatus.IN_PROGRESS)
 ONGOING_STATUSES = (JobStatus.REQUESTED, JobStatus.BOOKED, *STARTED_STATUSES)
 FINAL_STATUSES = (JobStatus.COMPLETED, JobStatus.CANCELLED, JobStatus.EXPIRED)
+# Literals let a prepared statement's generic plan use the partial index.
+IS_ONGOING_EMERGENCY = text(
+    "type = 'emergency' AND status IN ('requested', 'booked', 'en_route', 'in_progress')"
+)
 
 
 class Actor(StrEnum):
@@ -55,6 +59,17 @@ class AttachmentPurpose(StrEnum):
     COMPLETION = "completion"
 
 
+def build_unfinished_job_index(column_name: str) -> Index:
+    """Return an index that finds a party's unfinished jobs without reading its history."""
+    return Index(
+        f"ix_jobs_unfinished_{column_name}",
+        column_name,
+        "created_at",
+        "id",
+        postgresql_where=text("ended_at IS NULL"),
+    )
+
+
 class Job(Entity):
     __tablename__ = "jobs"
     __table_args__ = (
@@ -63,10 +78,7 @@ class Job(Entity):
             "uq_jobs_ongoing_emergency",
             "driver_id",
             unique=True,
-            postgresql_where=text(
-                "type = 'emergency'"
-                " AND status IN ('requested', 'booked', 'en_route', 'in_progress')"
-            ),
+            postgresql_where=IS_ONGOING_EMERGENCY,
         ),
         Index(
             "ix_jobs_request_position",
@@ -77,6 +89,10 @@ class Job(Entity):
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "workshop_id", "created_at", "id"),
         Index(None, "workshop_id", "appointment_at", "id"),
+        Index(None, "workshop_id", "status"),
+        build_unfinished_job_index("driver_id"),
+        build_unfinished_job_index("workshop_id"),
+        build_unfinished_job_index("mechanic_id"),
         build_deadline_index("expires_at"),
         build_deadline_index("redispatch_at"),
         build_deadline_index("remind_at"),

@@ -4,20 +4,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
+from pannio.core.row_locks import build_lock_statement
 from pannio.jobs.models import Job, JobRecipient
 from pannio.workshops.visibility import list_approved_mechanic_ids
 
 
 def lock_jobs(session: Session, *filters: ColumnElement[bool]) -> list[Job]:
-    """Lock and reread the matching jobs in id order. The lock order is user, workshop, job."""
-    statement = (
-        select(Job)
-        .where(*filters)
-        .order_by(Job.id)
-        .with_for_update(of=Job, key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return list(session.scalars(statement))
+    return list(session.scalars(build_lock_statement(Job, *filters)))
 
 
 def lock_job(session: Session, job_id: UUID) -> Job:

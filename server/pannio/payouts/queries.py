@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, exists, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from pannio.core.pagination import Page, PageParams, fetch_page
 from pannio.disputes.models import Dispute
@@ -12,10 +12,12 @@ from pannio.payments.models import Payment, PaymentStatus
 from pannio.payouts.schemas import Payout, PayoutState, PayoutTotals
 
 PAYOUT_CENTS = Payment.amount_cents - Payment.refunded_cents
+# Evaluated for held payments only, where a join would read the job of every payment.
+JOB_STATUS = select(Job.status).where(Job.id == Payment.job_id).correlate(Payment).scalar_subquery()
 PAYOUT_STATE = case(
     (Payment.status == PaymentStatus.REFUNDED, PayoutState.REFUNDED.value),
     (Payment.status != PaymentStatus.HELD, PayoutState.RELEASED.value),
-    (Job.status == JobStatus.DISPUTED, PayoutState.DISPUTED.value),
+    (JOB_STATUS.in_([JobStatus.DISPUTED]), PayoutState.DISPUTED.value),
     else_=PayoutState.HELD.value,
 ).label("state")
 NEEDS_STATEMENT = exists().where(
@@ -31,7 +33,12 @@ def build_payout_filter(workshop_id: UUID) -> ColumnElement[bool]:
 def list_payouts(
     session: Session, workshop_id: UUID, state: PayoutState | None, page: PageParams
 ) -> Page[Payout]:
-    statement = select(Payment).join(Payment.job).where(build_payout_filter(workshop_id))
+    # With these columns only, the search for a rare state stays inside the covering index.
+    statement = (
+        select(Payment)
+        .options(load_only(Payment.created_at))
+        .where(build_payout_filter(workshop_id))
+    )
     if state is not None:
         statement = statement.where(PAYOUT_STATE.in_([state.value]))
     payments, cursor = fetch_page(session, statement, Payment.created_at, page, descending=True)
@@ -57,7 +64,6 @@ def list_payouts(
 def compute_payout_totals(session: Session, workshop_id: UUID) -> PayoutTotals:
     statement = (
         select(PAYOUT_STATE, func.sum(PAYOUT_CENTS))
-        .join_from(Payment, Job)
         .where(build_payout_filter(workshop_id))
         .group_by(PAYOUT_STATE)
     )

@@ -22,7 +22,7 @@ async def serve_socket(websocket: WebSocket, subscription: Subscription) -> None
     ]
     stop_conditions: list[asyncio.Future[Any]] = [*tasks, subscription.close_code]
     try:
-        await asyncio.wait(stop_conditions, return_when=asyncio.FIRST_COMPLETED)
+        await send_heartbeats_until(stop_conditions, subscription)
         is_connected = not any(task.done() for task in tasks)
     finally:
         for task in tasks:
@@ -36,17 +36,21 @@ async def serve_socket(websocket: WebSocket, subscription: Subscription) -> None
 async def send_frames(websocket: WebSocket, frames: asyncio.Queue[str]) -> None:
     with suppress(TimeoutError, WebSocketDisconnect):
         while True:
-            frame = await wait_for_frame(frames)
+            frame = await frames.get()
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await websocket.send_text(frame)
 
 
-async def wait_for_frame(frames: asyncio.Queue[str]) -> str:
-    try:
-        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
-            return await frames.get()
-    except TimeoutError:
-        return HEARTBEAT_FRAME
+async def send_heartbeats_until(
+    stop_conditions: list[asyncio.Future[Any]], subscription: Subscription
+) -> None:
+    while True:
+        done, _pending = await asyncio.wait(
+            stop_conditions, timeout=HEARTBEAT_INTERVAL_SECONDS, return_when=asyncio.FIRST_COMPLETED
+        )
+        if done:
+            return
+        subscription.enqueue_frame(HEARTBEAT_FRAME)
 
 
 async def discard_client_frames(websocket: WebSocket) -> None:

@@ -17,6 +17,8 @@ class LocationPing(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     at: Mapped[datetime]
+    # Indexed in place of `at`, so that a ping updates no index.
+    first_ping_at: Mapped[datetime] = mapped_column(index=True)
     distance_km: Mapped[float]
     # The distance that the offered ETA stands for: the workshop's or the farthest ping's.
     total_distance_km: Mapped[float]

@@ -48,7 +48,7 @@ class Drive(NamedTuple):
 
 
 def list_tracked_job_ids(session: Session, mechanic_id: UUID) -> list[UUID]:
-    statement = select(Job.id).where(IS_TRACKED).order_by(Job.created_at)
+    statement = select(Job.id).where(IS_TRACKED, Job.ended_at.is_(None)).order_by(Job.created_at)
     return list(session.scalars(statement, {"mechanic_id": mechanic_id}))
 
 

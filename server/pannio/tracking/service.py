@@ -36,6 +36,7 @@ def record_ping(
         lat=request.lat,
         lng=request.lng,
         at=min(request.at, now),
+        first_ping_at=now,
         distance_km=distance_km,
         total_distance_km=max(distance_km, workshop_distance_km, MIN_TOTAL_DISTANCE_KM),
     )

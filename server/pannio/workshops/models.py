@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pannio.accounts.models import User
+from pannio.core.distance import SqlPosition
 from pannio.core.models import Entity, build_deadline_index
 
 MAX_RADIUS_KM = 50
@@ -77,6 +78,9 @@ class Workshop(Entity):
     @property
     def rating_avg(self) -> float | None:
         return self.rating_sum / self.rating_count if self.rating_count else None
+
+
+WORKSHOP_POSITION = SqlPosition(Workshop.lat, Workshop.lng)
 
 
 class WorkshopMember(Entity):

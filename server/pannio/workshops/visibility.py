@@ -8,14 +8,25 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, literal_column, or_, select
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    ColumnElement,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    literal_column,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from pannio.workshops.models import Workshop, WorkshopMember
 
 
 def build_approved_filter(
-    model: type[Workshop] | type[WorkshopMember], now: datetime
+    model: type[Workshop] | type[WorkshopMember], now: datetime | BindParameter[datetime]
 ) -> ColumnElement[bool]:
     return and_(
         # A literal lets a prepared statement's generic plan use the partial index.
@@ -24,26 +35,30 @@ def build_approved_filter(
     )
 
 
-def build_available_filter(now: datetime) -> ColumnElement[bool]:
+def build_available_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """Match the workshops that appear on the map and receive requests."""
     return and_(build_approved_filter(Workshop, now), Workshop.available)
 
 
+SELECT_APPROVED_WORKSHOP_ID = select(Workshop.id).where(
+    Workshop.id == bindparam("id"), build_approved_filter(Workshop, bindparam("now"))
+)
+SELECT_APPROVED_MECHANIC_IDS = select(WorkshopMember.user_id).where(
+    WorkshopMember.workshop_id == any_(bindparam("workshop_ids", type_=ARRAY(Uuid))),
+    build_approved_filter(WorkshopMember, bindparam("now")),
+)
+
+
 def is_workshop_approved(session: Session, workshop_id: UUID, now: datetime) -> bool:
-    statement = select(Workshop.id).where(
-        Workshop.id == workshop_id, build_approved_filter(Workshop, now)
-    )
-    return session.scalar(statement) is not None
+    return session.scalar(SELECT_APPROVED_WORKSHOP_ID, {"id": workshop_id, "now": now}) is not None
 
 
 def list_approved_mechanic_ids(
     session: Session, workshop_ids: Collection[UUID], now: datetime
 ) -> list[UUID]:
     """Return the user ids of the members of `workshop_ids` who may see its requests and jobs."""
-    statement = select(WorkshopMember.user_id).where(
-        WorkshopMember.workshop_id.in_(workshop_ids), build_approved_filter(WorkshopMember, now)
-    )
-    return list(session.scalars(statement))
+    parameters = {"workshop_ids": list(workshop_ids), "now": now}
+    return list(session.scalars(SELECT_APPROVED_MECHANIC_IDS, parameters))
 
 
 def is_member_approved(session: Session, member: WorkshopMember, now: datetime) -> bool:

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from pannio.job_views import lists
 from tests.support.client import read_json
 from tests.support.clock import START_TIME
 from tests.support.jobs import (
@@ -81,3 +82,11 @@ def test_unfinished_earlier_appointment_stays_in_jobs(driver_client, workshop_cl
     clock.advance_time(days=2)
 
     assert list_ids(workshop_client, "/jobs", group="active") == [job_id]
+
+
+def test_request_limit_keeps_emergencies(driver_client, workshop_client, monkeypatch):
+    monkeypatch.setattr(lists, "MAX_LISTED_REQUESTS", 1)
+    emergency_id = create_job(driver_client)
+    create_job(driver_client, **SERVICE_FIELDS)
+
+    assert list_request_ids(workshop_client) == [emergency_id]

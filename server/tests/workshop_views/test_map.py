@@ -34,6 +34,14 @@ def test_map_omits_corner_of_bounding_box(driver_client, create_workshop):
     assert list_map_ids(driver_client) == []
 
 
+def test_map_limit_compares_kilometres_and_not_degrees(driver_client, create_workshop, monkeypatch):
+    monkeypatch.setattr(nearby, "MAX_MAP_WORKSHOPS", 1)
+    create_workshop(lat=BERLIN["lat"] + 0.10, lng=BERLIN["lng"])
+    nearest = create_workshop(lat=BERLIN["lat"], lng=BERLIN["lng"] + 0.15)
+
+    assert list_map_ids(driver_client) == [nearest.workshop_id]
+
+
 def test_map_limit_keeps_nearest_workshops(driver_client, create_workshop, monkeypatch):
     monkeypatch.setattr(nearby, "MAX_MAP_WORKSHOPS", 1)
     create_workshop(**build_position(km_north=2))

@@ -447,6 +447,27 @@ def upgrade() -> None:
         postgresql_using="gist",
         postgresql_where=sa.text("expires_at IS NOT NULL"),
     )
+    op.create_index(
+        "ix_jobs_unfinished_driver_id",
+        "jobs",
+        ["driver_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "ix_jobs_unfinished_mechanic_id",
+        "jobs",
+        ["mechanic_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "ix_jobs_unfinished_workshop_id",
+        "jobs",
+        ["workshop_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
     op.create_index(op.f("ix_jobs_vehicle_id"), "jobs", ["vehicle_id"], unique=False)
     op.create_index(
         op.f("ix_jobs_workshop_id_appointment_at_id"),
@@ -459,6 +480,9 @@ def upgrade() -> None:
         "jobs",
         ["workshop_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_workshop_id_status"), "jobs", ["workshop_id", "status"], unique=False
     )
     op.create_index(
         "uq_jobs_ongoing_emergency",
@@ -862,10 +886,14 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("first_ping_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("distance_km", sa.Double(), nullable=False),
         sa.Column("total_distance_km", sa.Double(), nullable=False),
         sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_location_pings_job_id")),
         sa.PrimaryKeyConstraint("job_id", name=op.f("pk_location_pings")),
+    )
+    op.create_index(
+        op.f("ix_location_pings_first_ping_at"), "location_pings", ["first_ping_at"], unique=False
     )
     op.create_table(
         "offers",
