@@ -30,7 +30,7 @@ test('a service job goes from request through an offer in chat to completion', a
   const workshop = await createAccount('workshop');
   const [driverPage, workshopPage] = await Promise.all([openApp(driver), openApp(workshop)]);
   await pressButton(driverPage, 'Book service');
-  await driverPage.getByRole('radio', { name: 'Brakes' }).click();
+  await driverPage.getByRole('combobox').selectOption('brakes');
   await pressButton(driverPage, 'Send request');
 
   await pressRow(workshopPage, 'Brakes');

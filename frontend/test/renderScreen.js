@@ -15,10 +15,11 @@ function PreviousScreen() {
 /**
  * Renders `ScreenComponent` on top of another screen, for a user of `role` (null: signed out).
  * `onNavigate` is called with the name and params of each route that the screen opens.
+ * `cacheEntries` are `[queryKey, data]` pairs that are cached beforehand.
  */
 export async function renderScreen(
   ScreenComponent,
-  { params, role = 'driver', language = 'en', adapters } = {},
+  { params, role = 'driver', language = 'en', adapters, cacheEntries = [] } = {},
 ) {
   const user = role && {
     id: 'user-1',
@@ -34,6 +35,7 @@ export async function renderScreen(
   const onNavigate = jest.fn();
   const options = { retry: false, gcTime: Infinity };
   const queryClient = new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+  cacheEntries.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
   await render(
     <QueryClientProvider client={queryClient}>
       <NavigationContainer

@@ -2,6 +2,7 @@ import {
   CAMERA_DURATION_MS,
   getCircleColors,
   LINE_STYLE,
+  NO_INSETS,
 } from '@pannio/frontend/src/adapters/mapStyles';
 import { useState } from 'react';
 import Backdrop from './Backdrop';
@@ -19,12 +20,13 @@ export default function MapCanvas({
   line,
   isInteractive = false,
   recentreKey,
+  insets = NO_INSETS,
   onPress,
 }) {
   const [userMove, setUserMove] = useState(null);
   const isMoved = userMove !== null && userMove.recentreKey === recentreKey;
   const camera = useAnimatedPoint(
-    isMoved ? userMove.camera : computeCamera(region, size),
+    isMoved ? userMove.camera : computeCamera(region, size, insets),
     isMoved ? 0 : CAMERA_DURATION_MS,
   );
   const moveCamera = (movedCamera) => setUserMove({ camera: movedCamera, recentreKey });

@@ -1,10 +1,10 @@
-import { GLIDE_DURATION_MS } from '@pannio/frontend/src/adapters/mapStyles';
+import { MARKER_DURATION_MS } from '@pannio/frontend/src/adapters/mapStyles';
 import { computeOffset, projectPosition } from './projection';
 import { useAnimatedPoint } from './useAnimatedPoint';
 
 export default function MapMarker({ marker, camera }) {
-  const { id, label, element, isGliding, onPress } = marker;
-  const point = useAnimatedPoint(projectPosition(marker), isGliding ? GLIDE_DURATION_MS : 0);
+  const { id, label, element, isAnimated, onPress } = marker;
+  const point = useAnimatedPoint(projectPosition(marker), isAnimated ? MARKER_DURATION_MS : 0);
   const { x, y } = computeOffset(point, camera);
   const Container = onPress ? 'button' : 'div';
 

@@ -16,12 +16,17 @@ export function unprojectPoint({ x, y }) {
   return { lat, lng: (x - 0.5) * 360 };
 }
 
-/** Returns the closest camera that shows all of `region` in a map of `size`. */
-export function computeCamera({ latitude, longitude, latitudeDelta, longitudeDelta }, size) {
+/** Returns the closest camera that shows all of `region` between the `insets` of a map of `size`. */
+export function computeCamera(
+  { latitude, longitude, latitudeDelta, longitudeDelta },
+  size,
+  { top, bottom },
+) {
   const worldWidth = longitudeDelta / 360;
   const worldHeight = latitudeDelta / 360 / Math.cos(latitude * RADIANS_PER_DEGREE);
-  const scale = Math.min(size.width / worldWidth, size.height / worldHeight);
-  return { ...projectPosition({ lat: latitude, lng: longitude }), scale };
+  const scale = Math.min(size.width / worldWidth, (size.height - top - bottom) / worldHeight);
+  const camera = { ...projectPosition({ lat: latitude, lng: longitude }), scale };
+  return panCamera(camera, { x: 0, y: (bottom - top) / 2 });
 }
 
 /** Returns the offset in pixels of the world `point` from the centre of the map. */

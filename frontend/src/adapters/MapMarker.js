@@ -1,13 +1,16 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { Marker } from 'react-native-maps';
 import { buildCoordinate } from './mapRegion';
-import { GLIDE_DURATION_MS } from './mapStyles';
+import { MARKER_DURATION_MS } from './mapStyles';
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const FIRST_PAINT_DELAY_MS = 1_000;
+// Apple Maps rejects an animation while the previous one is running.
+const MIN_ANIMATION_INTERVAL_MS = MARKER_DURATION_MS + 100;
 
-function MapMarker({ lat, lng, label, element, isGliding, onPress }) {
+function MapMarker({ lat, lng, label, element, isAnimated, onPress }) {
   const markerRef = useRef(null);
+  const nextAnimationAtMsRef = useRef(0);
   const [initialPosition] = useState({ lat, lng });
   const [isPainted, setIsPainted] = useState(false);
 
@@ -18,15 +21,23 @@ function MapMarker({ lat, lng, label, element, isGliding, onPress }) {
   }, []);
 
   useEffect(() => {
-    if (!isGliding) return;
-    markerRef.current.animateMarkerToCoordinate(buildCoordinate({ lat, lng }), GLIDE_DURATION_MS);
-  }, [isGliding, lat, lng]);
+    if (!isAnimated) return undefined;
+    const delayMs = Math.max(0, nextAnimationAtMsRef.current - Date.now());
+    const timer = setTimeout(() => {
+      nextAnimationAtMsRef.current = Date.now() + MIN_ANIMATION_INTERVAL_MS;
+      markerRef.current.animateMarkerToCoordinate(
+        buildCoordinate({ lat, lng }),
+        MARKER_DURATION_MS,
+      );
+    }, delayMs);
+    return () => clearTimeout(timer);
+  }, [isAnimated, lat, lng]);
 
   return (
     <Marker
       ref={markerRef}
       // A changed coordinate would move the marker before its animation starts.
-      coordinate={buildCoordinate(isGliding ? initialPosition : { lat, lng })}
+      coordinate={buildCoordinate(isAnimated ? initialPosition : { lat, lng })}
       anchor={CENTRE_ANCHOR}
       accessibilityLabel={label}
       tracksViewChanges={!isPainted}

@@ -4,12 +4,12 @@ import NativeMapView, { Circle, Polyline } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import MapMarker from './MapMarker';
 import { buildCoordinate, computeMapRegion } from './mapRegion';
-import { CAMERA_DURATION_MS, getCircleColors, LINE_STYLE } from './mapStyles';
+import { CAMERA_DURATION_MS, getCircleColors, LINE_STYLE, NO_INSETS } from './mapStyles';
 
 /**
  * The camera follows `centre` or `fitTo` until the user drags the map, and again once
  * `recentreKey` changes. A marker's `element` is drawn once, so a new appearance needs a new `id`.
- * `bottomInset` keeps the map's attribution clear of a sheet that overlaps it.
+ * `insets` keep the region and the attribution clear of what covers the `top` and `bottom`.
  *
  *   <adapters.MapView centre={job} spanKm={2} markers={[{ id, lat, lng, label, element }]} />
  */
@@ -19,7 +19,7 @@ export default function MapView({
   line,
   isInteractive = false,
   recentreKey,
-  bottomInset = 0,
+  insets = NO_INSETS,
   style,
   onPress,
   ...regionProps
@@ -53,7 +53,7 @@ export default function MapView({
         ref={mapRef}
         style={styles.fill}
         initialRegion={region}
-        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+        mapPadding={isReady ? { ...insets, right: 0, left: 0 } : undefined}
         userInterfaceStyle="light"
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
@@ -84,8 +84,8 @@ export default function MapView({
           />
         )}
         {isReady &&
-          markers.map(({ id, isGliding, ...marker }) => (
-            <MapMarker key={id} isGliding={isGliding && !isMotionReduced} {...marker} />
+          markers.map(({ id, isAnimated, ...marker }) => (
+            <MapMarker key={id} isAnimated={isAnimated && !isMotionReduced} {...marker} />
           ))}
       </NativeMapView>
     </View>

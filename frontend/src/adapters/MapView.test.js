@@ -99,13 +99,31 @@ test('stops tracking the view of a marker after its first paint', async () => {
   expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
 });
 
-test('animates a gliding marker instead of moving it at once', async () => {
-  await renderMap({ markers: [{ id: 'van', isGliding: true, ...BERLIN }] });
+describe('an animated marker that moves during an animation', () => {
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    await renderMap({ markers: [{ id: 'mechanic', isAnimated: true, ...BERLIN }] });
+    await act(() => jest.advanceTimersByTime(1_000));
+    await screen.rerender(
+      buildMap({ markers: [{ id: 'mechanic', isAnimated: true, ...POTSDAM }] }),
+    );
+  });
 
-  await screen.rerender(buildMap({ markers: [{ id: 'van', isGliding: true, ...POTSDAM }] }));
+  test('keeps its native coordinate', () => {
+    expect(screen.getByTestId('marker')).not.toHaveProp('coordinate', POTSDAM_COORDINATE);
+  });
 
-  expect(mockAnimateMarker).toHaveBeenLastCalledWith(POTSDAM_COORDINATE);
-  expect(screen.getByTestId('marker')).not.toHaveProp('coordinate', POTSDAM_COORDINATE);
+  test('starts no second animation while the first is running', async () => {
+    await act(() => jest.advanceTimersByTime(900));
+
+    expect(mockAnimateMarker).toHaveBeenCalledTimes(1);
+  });
+
+  test('animates to the new position afterwards', async () => {
+    await act(() => jest.advanceTimersByTime(1_200));
+
+    expect(mockAnimateMarker).toHaveBeenLastCalledWith(POTSDAM_COORDINATE);
+  });
 });
 
 test('gives the radius of a circle in metres', async () => {

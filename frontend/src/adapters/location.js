@@ -8,7 +8,7 @@ const WATCH_INTERVAL_MS = 5_000;
 const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 export function parsePosition({ coords }) {
-  return { lat: coords.latitude, lng: coords.longitude };
+  return { lat: coords.latitude, lng: coords.longitude, accuracyMetres: coords.accuracy };
 }
 
 function parsePermission({ granted, canAskAgain }) {

@@ -10,8 +10,8 @@ jest.mock('expo-location', () => ({
   watchPositionAsync: jest.fn(),
 }));
 
-const NATIVE_LOCATION = { coords: { latitude: 52.52, longitude: 13.405 } };
-const POSITION = { lat: 52.52, lng: 13.405 };
+const NATIVE_LOCATION = { coords: { latitude: 52.52, longitude: 13.405, accuracy: 12 } };
+const POSITION = { lat: 52.52, lng: 13.405, accuracyMetres: 12 };
 
 afterEach(() => jest.useRealTimers());
 

@@ -23,3 +23,16 @@ export function createQueryClient() {
     },
   });
 }
+
+/** Invalidates the queries that match `filters`, or all of them. */
+export async function refreshQueries(queryClient, filters) {
+  // Invalidation does not restart a query's first fetch, whose response may predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: (query) => loadingQueries.includes(query) && query.state.status === 'success',
+  });
+}

@@ -1,5 +1,6 @@
 import { partialMatchKey } from '@tanstack/react-query';
 import { queryKeys } from '../hooks/queryKeys';
+import { refreshQueries } from './queryClient';
 
 // One action on the server publishes several events, which should cause one refetch.
 const BATCH_DELAY_MS = 30;
@@ -17,19 +18,6 @@ function storePing(queryClient, ping) {
   queryClient.setQueryData(queryKeys.latestPing(ping.jobId), (cachedPing) =>
     cachedPing && Date.parse(cachedPing.at) > Date.parse(ping.at) ? undefined : ping,
   );
-}
-
-/** Invalidates the queries that match `filters`, or all of them. */
-export async function refreshQueries(queryClient, filters) {
-  // Invalidation does not restart a query's first fetch, whose response may predate the change.
-  const loadingQueries = queryClient
-    .getQueryCache()
-    .findAll({ ...filters, fetchStatus: 'fetching' })
-    .filter((query) => query.state.data === undefined);
-  await queryClient.invalidateQueries(filters);
-  await queryClient.invalidateQueries({
-    predicate: (query) => loadingQueries.includes(query) && query.state.status === 'success',
-  });
 }
 
 /** Returns the function that applies a socket event to `queryClient`. */

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { useTranslation } from '../i18n';
 import { colors, fonts, sizes } from '../theme/tokens';
@@ -42,15 +42,10 @@ export default function PickerField({ label, error, icon, options, value, onChan
     );
   }
 
-  function openSheet() {
-    Keyboard.dismiss();
-    sheet.onOpen();
-  }
-
   const text = items.find((item) => item.value === value).label;
   return (
     <FieldFrame label={label} error={error}>
-      <Touchable aria-label={`${label}: ${text}`} style={boxStyle} onPress={openSheet}>
+      <Touchable aria-label={`${label}: ${text}`} style={boxStyle} onPress={sheet.onOpen}>
         <Icon name={icon} color={colors.primary} />
         <AppText isMuted={value === ''} style={styles.value}>
           {text}

@@ -51,8 +51,9 @@ export default function WorkshopIdentity({ workshop, distanceKm = null, right, s
 const styles = StyleSheet.create({
   identity: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With `flexShrink`, Yoga would discard the basis and never wrap `right`.
     flexBasis: 200,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

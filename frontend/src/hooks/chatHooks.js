@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { PERSISTED_QUERY } from '../api/queryClient';
-import { refreshQueries } from '../api/realtimeEvents';
+import { PERSISTED_QUERY, refreshQueries } from '../api/queryClient';
 import { startChatDelivery } from '../services/chatDelivery';
 import { listChats, listMessages, markChatRead } from '../services/chatService';
 import { restoreChatQueue } from '../stores/chatQueueStore';

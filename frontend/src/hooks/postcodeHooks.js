@@ -4,7 +4,7 @@ import { queryKeys } from './queryKeys';
 
 const POSTCODE_DIGIT_COUNT = 5;
 
-export function isCompletePostcode(text) {
+function isCompletePostcode(text) {
   return text.replace(/\D/g, '').length >= POSTCODE_DIGIT_COUNT;
 }
 

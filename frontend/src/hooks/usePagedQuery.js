@@ -14,3 +14,8 @@ export function usePagedQuery({ fetchPage, ...options }) {
     ...options,
   });
 }
+
+/** For the end of a list. After a failure, only a `NextPageButton` requests the page again. */
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+}

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { refreshQueries } from '../api/queryClient';
 import { openRealtimeConnection } from '../api/realtimeConnection';
-import { createEventHandler, refreshQueries } from '../api/realtimeEvents';
+import { createEventHandler } from '../api/realtimeEvents';
 import { subscribeToResume } from '../api/resumeEvents';
 import { endLogin, useLoginStore } from '../stores/loginStore';
 

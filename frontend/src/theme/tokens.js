@@ -62,7 +62,7 @@ export const typography = {
   mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20, letterSpacing: 0 },
 };
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radius = {
   small: 8,

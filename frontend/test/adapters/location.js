@@ -11,4 +11,10 @@ export function buildLocation({ isGranted = true, canAskAgain = true, ...overrid
   };
 }
 
+export function buildApproximateLocation() {
+  return buildLocation({
+    getPosition: async () => ({ ...DEVICE_POSITION, accuracyMetres: 2_000 }),
+  });
+}
+
 export const location = buildLocation();

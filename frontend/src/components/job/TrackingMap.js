@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { adapters } from '../../adapters';
 import { useLatestPing } from '../../hooks/trackingHooks';
 import { useTranslation } from '../../i18n';
-import { radius, spacing } from '../../theme/tokens';
 import IconMarker from '../map/IconMarker';
-import { IconButton } from '../ui';
+import RecentreButton from '../map/RecentreButton';
+import { useMapInsets } from '../ui/MapScreen';
 
 const VEHICLE_SPAN_KM = 1.5;
 const VEHICLE_MARKER = <IconMarker icon="car-sport" tone="emergency" hasHalo />;
@@ -13,6 +12,7 @@ const VEHICLE_MARKER = <IconMarker icon="car-sport" tone="emergency" hasHalo />;
 /** The map of a `MapScreen`, with the vehicle and the mechanic's latest position. */
 export default function TrackingMap({ job, mechanicIcon = 'build' }) {
   const { t } = useTranslation();
+  const insets = useMapInsets();
   const latestPing = useLatestPing(job.id).data;
   const ping = job.status === 'en_route' ? latestPing : null;
   // The first position stays in view, so that the marker crosses a map that stands still.
@@ -38,7 +38,7 @@ export default function TrackingMap({ job, mechanicIcon = 'build' }) {
           vehicleMarker,
           {
             ...buildMarker('mechanic', ping, <IconMarker icon={mechanicIcon} hasHalo />),
-            isGliding: true,
+            isAnimated: true,
           },
         ],
       }
@@ -46,23 +46,8 @@ export default function TrackingMap({ job, mechanicIcon = 'build' }) {
 
   return (
     <>
-      <adapters.MapView
-        isInteractive
-        bottomInset={radius.sheet}
-        recentreKey={recentreCount}
-        {...mapProps}
-      />
-      <IconButton
-        isFloating
-        icon="locate"
-        label={t('tracking.recentre')}
-        style={styles.recentre}
-        onPress={recentreMap}
-      />
+      <adapters.MapView isInteractive insets={insets} recentreKey={recentreCount} {...mapProps} />
+      <RecentreButton label={t('tracking.recentre')} onPress={recentreMap} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  recentre: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.md },
-});

@@ -1,4 +1,4 @@
-import { openSettings } from 'expo-linking';
+import { Linking } from 'react-native';
 import { translateKey, useTranslation } from '../../i18n';
 import { pickFromCamera, pickFromFiles, pickFromLibrary } from '../../utils/mediaPickers';
 import { BottomSheet, Button, ListCard, ListRow, Notice } from '../ui';
@@ -59,7 +59,7 @@ export default function MediaSourceSheet({
 
   function openCameraSettings() {
     picker.clearDeniedPermission();
-    openSettings();
+    Linking.openSettings();
   }
 
   return (

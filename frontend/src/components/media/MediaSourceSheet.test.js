@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
-import { Platform } from 'react-native';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { Linking, Platform } from 'react-native';
 import { buildPickerAsset } from '../../../test/builders/media';
 import { chooseFromLibrary, selectMediaSource } from '../../../test/mediaPicker';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
@@ -10,7 +13,6 @@ import { useToastStore } from '../../stores/toastStore';
 import MediaSourceSheet from './MediaSourceSheet';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 const onPick = jest.fn();
 
@@ -63,7 +65,7 @@ test('leads to Settings once the camera permission is denied for good', async ()
 
   await pressButton('Open Settings');
 
-  expect(openSettings).toHaveBeenCalled();
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test('picks a PDF from files', async () => {

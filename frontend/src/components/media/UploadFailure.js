@@ -8,10 +8,10 @@ import { AppText, Icon, Touchable } from '../ui';
 const FILE_REJECTION_STATUSES = [413, 422];
 
 /** Covers an `UploadTile`. A tap retries, or gives the reason if the file itself was rejected. */
-export default function UploadFailure({ error, hasRoomForReason, onRetry }) {
+export default function UploadFailure({ error, isReasonVisible, onRetry }) {
   const { t } = useTranslation();
   const isRejected = FILE_REJECTION_STATUSES.includes(error.status);
-  const rejection = hasRoomForReason ? getErrorMessage(error) : t('media.rejected');
+  const rejection = isReasonVisible ? getErrorMessage(error) : t('media.rejected');
   const label = isRejected ? rejection : t('media.failed');
   return (
     <Touchable
@@ -25,7 +25,7 @@ export default function UploadFailure({ error, hasRoomForReason, onRetry }) {
         variant="captionStrong"
         color={colors.error}
         maxFontSizeMultiplier={1}
-        numberOfLines={hasRoomForReason ? undefined : 3}
+        numberOfLines={isReasonVisible ? undefined : 3}
         style={styles.label}
       >
         {label}

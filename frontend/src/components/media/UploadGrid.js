@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { colors, radius, spacing } from '../../theme/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -17,11 +17,6 @@ export default function UploadGrid({ uploader, kinds = ['photo'], maxCount, labe
   const { uploads } = uploader;
   const remainingCount = maxCount - uploads.length;
   const uploadError = uploads.find((upload) => upload.error)?.error;
-
-  function openSheet() {
-    Keyboard.dismiss();
-    sheet.onOpen();
-  }
 
   return (
     <FieldFrame
@@ -42,7 +37,7 @@ export default function UploadGrid({ uploader, kinds = ['photo'], maxCount, labe
           <Touchable
             aria-label={getAddMediaLabel(kinds)}
             style={[styles.addTile, uploads.length === 0 && styles.wide, error && styles.invalid]}
-            onPress={openSheet}
+            onPress={sheet.onOpen}
           >
             <Icon name={getAddIcon(kinds, uploads.length)} size={26} color={colors.primary} />
             {uploads.length === 0 && (

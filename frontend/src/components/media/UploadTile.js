@@ -19,7 +19,7 @@ export default function UploadTile({ upload, size = THUMBNAIL_SIZE, onRetry, onR
       {upload.status === 'failed' && (
         <UploadFailure
           error={upload.error}
-          hasRoomForReason={size >= MIN_SIZE_FOR_REASON}
+          isReasonVisible={size >= MIN_SIZE_FOR_REASON}
           onRetry={() => onRetry(upload.key)}
         />
       )}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,10 +23,12 @@ export default function BottomSheet({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A modal would cover a screen that a push or a link opens above this one.
+  const isFocused = useIsFocused();
   return (
     <Modal
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -33,7 +36,11 @@ export default function BottomSheet({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.overlay}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { adapters } from '../../adapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTranslation } from '../../i18n';
@@ -34,11 +34,6 @@ export default function DateField({
   const { icon, formatValue } = MODES[mode];
   const text = value ? formatValue(value) : t('common.choose');
 
-  function openPicker() {
-    Keyboard.dismiss();
-    picker.onOpen();
-  }
-
   function confirmDate(date) {
     picker.onClose();
     onChange(date);
@@ -50,7 +45,7 @@ export default function DateField({
         <Touchable
           aria-label={`${label}: ${text}`}
           style={[fieldStyles.box, styles.grow, error && fieldStyles.invalid]}
-          onPress={openPicker}
+          onPress={picker.onOpen}
         >
           <AppText isMuted={!value} style={styles.grow}>
             {text}

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import AppText from './AppText';
+import { useWrappingStyle } from './fontScale';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Row from './Row';
 import Touchable from './Touchable';
+
+const MIN_TEXT_WIDTH = 124;
 
 /**
  * A row of a `ListCard`. `left` replaces the icon tile. `right` replaces the chevron, and moves
@@ -22,13 +25,14 @@ export default function ListRow({
   style,
   ...containerProps
 }) {
+  const textStyle = useWrappingStyle(MIN_TEXT_WIDTH);
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = containerProps.onPress && !right && !containerProps.role;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
       <Row wrap gap="xs" style={styles.content}>
-        <View style={styles.texts}>
+        <View style={textStyle}>
           <AppText variant="bodyStrong">{title}</AppText>
           {Boolean(subtitle) && (
             <AppText variant="caption" isMuted>
@@ -53,5 +57,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   content: { flex: 1, columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
 });

@@ -1,11 +1,16 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, shadows, spacing } from '../../theme/tokens';
+import { colors, radius, shadows, sizes, spacing } from '../../theme/tokens';
 import { useBottomInset } from './bottomInset';
 import Column from './Column';
 import OfflineBanner from './OfflineBanner';
 import Row from './Row';
 import SheetHandle from './SheetHandle';
+
+/** Returns the `insets` of a map whose edges a `MapScreen`'s controls and sheet cover. */
+export function useMapInsets() {
+  return { top: useSafeAreaInsets().top + spacing.md + sizes.touchTarget, bottom: radius.sheet };
+}
 
 /**
  * A full-screen `map`, with `controls` floating at its top and `children` in a sheet below.

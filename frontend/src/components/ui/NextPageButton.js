@@ -2,13 +2,13 @@ import { useTranslation } from '../../i18n';
 import Button from './Button';
 
 /** Loads the next page of a `usePagedQuery`. */
-export default function NextPageButton({ query }) {
+export default function NextPageButton({ query, label }) {
   const { t } = useTranslation();
 
   return (
     <Button
       variant="text"
-      label={t('common.showMore')}
+      label={label ?? t('common.showMore')}
       isBusy={query.isFetchingNextPage}
       onPress={query.fetchNextPage}
     />

@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
+import { loadNextPage } from '../../hooks/usePagedQuery';
 import { spacing } from '../../theme/tokens';
 import { useBottomInset } from './bottomInset';
 import NextPageButton from './NextPageButton';
@@ -15,9 +16,7 @@ export default function QueryList({ query, renderItem, header, footer, empty, ..
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  }
+  
 
   return (
     <FlatList
@@ -30,7 +29,7 @@ export default function QueryList({ query, renderItem, header, footer, empty, ..
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       windowSize={7}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={0.5}
       {...listProps}
     />

@@ -3,16 +3,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 import BackButton from './BackButton';
+import { useWrappingStyle } from './fontScale';
 import Row from './Row';
+
+const MIN_TITLE_WIDTH = 140;
 
 /** The white bar of a `Screen`. `children` replace the title and subtitle. */
 export default function ScreenHeader({ title, subtitle, left = <BackButton />, right, children }) {
   const insets = useSafeAreaInsets();
+  const titleStyle = useWrappingStyle(MIN_TITLE_WIDTH);
   return (
     <Row style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       {left}
       <Row wrap gap="xs" style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[titleStyle, styles.texts]}>
           {children ?? (
             <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
@@ -39,5 +43,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { flex: 1, columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: 46, justifyContent: 'center' },
+  texts: { minHeight: 46, justifyContent: 'center' },
 });

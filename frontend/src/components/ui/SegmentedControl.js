@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, spacing } from '../../theme/tokens';
+import { colors, sizes, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-/** Switches between views of a list. `options` are `{ value, label }`. */
+const TRACK_PADDING = 3;
+const SEGMENT_RADIUS = sizes.touchTarget / 2;
+
+/** Switches between views of a list. `options` are `{ value, label }`, and wrap at large text. */
 export default function SegmentedControl({ options, value, onChange }) {
   return (
     <View role="tablist" style={styles.track}>
@@ -17,13 +20,7 @@ export default function SegmentedControl({ options, value, onChange }) {
             style={[styles.segment, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
-            <AppText
-              variant="bodyStrong"
-              isMuted={!isSelected}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
-            >
+            <AppText variant="bodyStrong" isMuted={!isSelected} align="center" style={styles.label}>
               {option.label}
             </AppText>
           </Touchable>
@@ -36,19 +33,19 @@ export default function SegmentedControl({ options, value, onChange }) {
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
-    padding: 3,
-    borderRadius: radius.pill,
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: SEGMENT_RADIUS + TRACK_PADDING,
     backgroundColor: colors.divider,
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: SEGMENT_RADIUS,
   },
   selected: { backgroundColor: colors.surface },
   label: { fontSize: 14 },

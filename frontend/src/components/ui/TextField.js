@@ -38,6 +38,8 @@ export default function TextField({
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
+          // The default closes the keyboard before the next field opens it again.
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           style={[
             styles.input,
             isMono && styles.mono,

@@ -3,7 +3,7 @@ import { AppText, Icon, Spinner, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors, radius, shadows, spacing } from '../../../theme/tokens';
 
-export default function BreakdownButton({ isBusy, onPress }) {
+export default function BreakdownButton({ isCompact, isBusy, onPress }) {
   const { t } = useTranslation();
   const hint = isBusy ? t('home.breakdownSending') : t('home.breakdownHint');
   return (
@@ -12,7 +12,7 @@ export default function BreakdownButton({ isBusy, onPress }) {
       aria-busy={isBusy}
       accessibilityHint={hint}
       disabled={isBusy}
-      style={styles.button}
+      style={[styles.button, isCompact && styles.compact]}
       onPress={onPress}
     >
       <View style={styles.tile}>
@@ -26,9 +26,11 @@ export default function BreakdownButton({ isBusy, onPress }) {
         <AppText variant="title" color={colors.textInverse}>
           {t('home.breakdownHelp')}
         </AppText>
-        <AppText variant="caption" color={colors.textInverse}>
-          {hint}
-        </AppText>
+        {(isBusy || !isCompact) && (
+          <AppText variant="caption" color={colors.textInverse}>
+            {hint}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.emergency,
     ...shadows.emergency,
   },
+  compact: { padding: spacing.sm },
   tile: {
     width: 52,
     height: 52,

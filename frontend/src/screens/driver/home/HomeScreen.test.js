@@ -1,7 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { buildLocation, DEVICE_POSITION } from '../../../../test/adapters/location';
+import {
+  buildApproximateLocation,
+  buildLocation,
+  DEVICE_POSITION,
+} from '../../../../test/adapters/location';
 import { buildJob } from '../../../../test/builders/jobs';
 import { BERLIN_POSTCODE, buildNearbyWorkshop, VEHICLES } from '../../../../test/builders/requests';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
@@ -42,6 +46,24 @@ describe('Breakdown help', () => {
     await pressButton('Breakdown help');
 
     await expectSentRequest({ type: 'emergency', vehicleId: 'vehicle-1', lat: 48.1, lng: 11.5 });
+  });
+
+  test('marks a coarse position as approximate', async () => {
+    await renderHome({ location: buildApproximateLocation() });
+
+    await pressButton('Breakdown help');
+
+    await expectSentRequest({ isPositionApproximate: true });
+  });
+
+  test('clears its error when a postcode is typed', async () => {
+    await renderHome({ location: buildLocation({ isGranted: false }) });
+    await pressButton('Breakdown help');
+    await screen.findByRole('alert');
+
+    await fireEvent.changeText(screen.getByLabelText('Postcode'), '1');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('opens the new job', async () => {
@@ -169,4 +191,10 @@ test('leads back to an emergency rather than a newer service request', async () 
   await pressButton(/Waiting for offers/);
 
   await expectNavigation(onNavigate, 'Job', { jobId: 'job-1' });
+});
+
+test('prompts a driver without vehicles to add one below the map', async () => {
+  await renderHome({ vehicles: [] });
+
+  expect(screen.getByRole('heading', { name: 'Add your vehicle' })).toBeOnTheScreen();
 });

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import LocationPrompt from '../../../components/map/LocationPrompt';
 import PostcodeField from '../../../components/PostcodeField';
-import { AppText, Button, Screen, ScreenHeader } from '../../../components/ui';
-import { usePostcode } from '../../../hooks/postcodeHooks';
+import { AppText, Button, FormField, Screen, ScreenHeader } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors } from '../../../theme/tokens';
-import { EMERGENCY_NUMBER } from '../../shared/safety/emergencyCall';
-import NearbySummary from './NearbySummary';
+import { EMERGENCY_NUMBER } from '../../../utils/emergencyCall';
+import PostcodeSummary from './PostcodeSummary';
 
-/** Home's layout while `device` has no position. */
-export default function PostcodeHome({ device, postcode, onChangePostcode, children }) {
+/** Home's layout while `device` has no position. `control` holds the `postcode` field. */
+export default function PostcodeHome({ device, control, footer, onChangePostcode, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const postcodeCentre = usePostcode(postcode).data;
 
   const safetyButton = (
     <Button
@@ -33,12 +31,17 @@ export default function PostcodeHome({ device, postcode, onChangePostcode, child
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <LocationPrompt device={device}>
-        <PostcodeField value={postcode} onChange={onChangePostcode} />
+        <FormField
+          as={PostcodeField}
+          control={control}
+          name="postcode"
+          rules={{ onChange: onChangePostcode }}
+        />
       </LocationPrompt>
       {children}
-      {postcodeCentre && <NearbySummary position={postcodeCentre} />}
+      <PostcodeSummary control={control} />
     </Screen>
   );
 }

@@ -3,9 +3,9 @@ import { memo, useMemo } from 'react';
 import { adapters } from '../../../adapters';
 import PositionMarker from '../../../components/map/PositionMarker';
 import RatingMarker from '../../../components/map/RatingMarker';
+import { useMapInsets } from '../../../components/ui/MapScreen';
 import { useNearbyWorkshops } from '../../../hooks/workshopHooks';
 import { useTranslation } from '../../../i18n';
-import { radius } from '../../../theme/tokens';
 import { formatRating } from '../../../utils/numberFormat';
 
 const FRAMED_WORKSHOP_COUNT = 4;
@@ -34,6 +34,7 @@ function buildWorkshopMarker(workshop, t, navigation) {
 function WorkshopMap({ position, recentreKey }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useMapInsets();
   const workshops = useNearbyWorkshops(position).data;
   // A new position then re-renders one marker, not a hundred.
   const workshopMarkers = useMemo(
@@ -53,7 +54,7 @@ function WorkshopMap({ position, recentreKey }) {
       spanKm={computeSpanKm(workshops)}
       markers={[positionMarker, ...workshopMarkers]}
       recentreKey={recentreKey}
-      bottomInset={radius.sheet}
+      insets={insets}
       isInteractive
     />
   );

@@ -11,17 +11,17 @@ import {
   Screen,
   Section,
 } from '../../../components/ui';
+import VehicleSwitcher from '../../../components/vehicle/VehicleSwitcher';
 import { useDevicePosition } from '../../../hooks/useDevicePosition';
 import { useUploads } from '../../../hooks/useUploads';
 import { useVehicles } from '../../../hooks/vehicleHooks';
 import { useTranslation } from '../../../i18n';
+import { findSelectedVehicle } from '../../../utils/vehicleSelection';
 import CategoryField from './CategoryField';
 import DateWindowFields, { buildDefaultWindow } from './DateWindowFields';
 import DescriptionFields from './DescriptionFields';
 import ServiceLocationFields from './ServiceLocationFields';
 import { useServiceRequest } from './useServiceRequest';
-import { findSelectedVehicle } from './vehicleSelection';
-import VehicleSwitcher from './VehicleSwitcher';
 
 // The other categories say enough for a workshop to name a price.
 const DESCRIPTION_RULES = {

@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DateField, FormField, Row } from '../../../components/ui';
+import { useWrappingStyle } from '../../../components/ui/fontScale';
 import { useTranslation } from '../../../i18n';
 import { getServerTimeMs } from '../../../stores/serverClockStore';
 
+const MIN_FIELD_WIDTH = 160;
 const DEFAULT_WINDOW_DAYS = 7;
 // The window ends at midnight, which must be within the server's 180 days.
 const MAX_LEAD_DAYS = 178;
@@ -21,6 +23,7 @@ export function buildDefaultWindow() {
 /** The `windowStart` and `windowEnd` of `form`. A later start moves the end along. */
 export default function DateWindowFields({ form }) {
   const { t } = useTranslation();
+  const fieldStyle = useWrappingStyle(MIN_FIELD_WIDTH);
   const [limits] = useState(() => ({
     minimumDate: getDateInDays(0),
     maximumDate: getDateInDays(MAX_LEAD_DAYS),
@@ -35,7 +38,7 @@ export default function DateWindowFields({ form }) {
   const fieldProps = { as: DateField, control: form.control, ...limits };
   return (
     <Row wrap align="flex-start" gap="sm">
-      <View style={styles.field}>
+      <View style={fieldStyle}>
         <FormField
           {...fieldProps}
           name="windowStart"
@@ -43,7 +46,7 @@ export default function DateWindowFields({ form }) {
           onChange={changeStart}
         />
       </View>
-      <View style={styles.field}>
+      <View style={fieldStyle}>
         <FormField
           {...fieldProps}
           name="windowEnd"
@@ -54,5 +57,3 @@ export default function DateWindowFields({ form }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 } });

@@ -5,8 +5,8 @@ import { AppText, Badge, Button, Card, Column, Row } from '../../../components/u
 import WorkshopIdentity from '../../../components/WorkshopIdentity';
 import { useTranslation } from '../../../i18n';
 import { formatCents } from '../../../utils/numberFormat';
+import { formatRemainingTime } from '../../../utils/remainingTime';
 import OfferTerms from './OfferTerms';
-import { formatRemainingTime } from './remainingTime';
 
 const MIN_WIDTH_FOR_CHAT_LABEL = 360;
 

@@ -7,6 +7,8 @@ import { useJob } from '../../../hooks/jobHooks';
 import { useUpdateRequest } from '../../../hooks/requestHooks';
 import { useDevicePosition } from '../../../hooks/useDevicePosition';
 import { useTranslation } from '../../../i18n';
+import { showToast } from '../../../stores/toastStore';
+import { isApproximatePosition } from '../../../utils/positionAccuracy';
 
 /** Corrects the pin of a request that is not booked yet. */
 export default function RequestPositionScreen({ navigation, route }) {
@@ -20,9 +22,12 @@ export default function RequestPositionScreen({ navigation, route }) {
   if (!job) return <PlaceholderScreen title={t('requests.placePin')} query={query} />;
 
   function pinDevicePosition() {
-    setPin(device.position);
     // A new object recentres the map even if the position is the same.
-    setCentre({ ...device.position });
+    const position = { lat: device.position.lat, lng: device.position.lng };
+    setCentre(position);
+    // A saved pin counts as exact.
+    if (isApproximatePosition(device.position)) showToast(t('requests.approximateTitle'), 'error');
+    else setPin(position);
   }
 
   const { lat, lng } = pin ?? job;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Notice, Row, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors, sizes, spacing } from '../../../theme/tokens';
-import { callEmergencyNumber } from '../../shared/safety/emergencyCall';
+import { callEmergencyNumber } from '../../../utils/emergencyCall';
 
 export default function SafetyNotice() {
   const { t } = useTranslation();

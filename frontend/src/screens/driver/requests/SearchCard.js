@@ -3,7 +3,7 @@ import { AppText, Column, Icon, ListCard, Row } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors, spacing } from '../../../theme/tokens';
 import { formatKilometres } from '../../../utils/numberFormat';
-import { formatRequestCountdown } from './remainingTime';
+import { formatRequestCountdown } from '../../../utils/remainingTime';
 import SearchMap from './SearchMap';
 import WidenButton from './WidenButton';
 

@@ -6,6 +6,7 @@ import { ApiError, NO_CONNECTION } from '../../../api/ApiError';
 import { useCreateRequest } from '../../../hooks/requestHooks';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { applyFieldErrors } from '../../../utils/forms';
+import { buildRequestPosition } from '../../../utils/positionAccuracy';
 
 /** The mutation that sends the values of the "Book service" `form` and opens the new job. */
 export function useServiceRequest({ form, vehicle, device, uploader }) {
@@ -21,7 +22,7 @@ export function useServiceRequest({ form, vehicle, device, uploader }) {
     const position = locationSource === 'position' ? device.position : null;
     return {
       ...values,
-      ...(position ?? { postcode }),
+      ...(position ? buildRequestPosition(position) : { postcode }),
       idempotencyKey,
       type: 'service',
       vehicleId: vehicle?.id,

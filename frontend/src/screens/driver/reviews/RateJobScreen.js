@@ -36,7 +36,7 @@ export default function RateJobScreen({ navigation, route }) {
 
   if (!job) return <PlaceholderScreen title={t('reviews.title')} query={jobQuery} />;
 
-  function closeWithThanks() {
+  function handleSuccess() {
     playSuccessHaptic();
     showToast(t('reviews.thanks'));
     navigation.goBack();
@@ -44,7 +44,7 @@ export default function RateJobScreen({ navigation, route }) {
 
   const sendReview = form.handleSubmit((review) =>
     mutation.mutate(review, {
-      onSuccess: closeWithThanks,
+      onSuccess: handleSuccess,
       onError: (error) => applyFieldErrors(form, error),
     }),
   );

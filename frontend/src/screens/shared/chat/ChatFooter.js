@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Button, Column, Notice } from '../../../components/ui';
 import { useBottomInset } from '../../../components/ui/bottomInset';
+import { footerStyles } from '../../../components/ui/ScreenFooter';
 import { useTranslation } from '../../../i18n';
 import { useCurrentUser } from '../../../stores/loginStore';
-import { colors, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import Composer from './Composer';
 
 /** The input and a workshop's "Send offer", or the reason why there is no input. */
@@ -16,7 +16,7 @@ export default function ChatFooter({ job, isReadOnly, chatIds, onSendText, onPic
   const hasOpenOffer = job.offers.some((offer) => offer.status === 'open');
 
   return (
-    <Column gap="sm" style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+    <Column gap="sm" style={[footerStyles.bar, { paddingBottom: bottomInset + spacing.md }]}>
       {job.allowedActions.includes('send_offer') && (
         <Button
           variant="secondary"
@@ -38,13 +38,3 @@ export default function ChatFooter({ job, isReadOnly, chatIds, onSendText, onPic
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-});

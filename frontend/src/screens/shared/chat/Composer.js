@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import MediaSourceSheet from '../../../components/media/MediaSourceSheet';
 import { IconButton, Row } from '../../../components/ui';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -20,18 +20,13 @@ export default function Composer({ chatIds, onSendText, onPickFiles }) {
     setDraft('');
   }
 
-  function openSourceSheet() {
-    Keyboard.dismiss();
-    sourceSheet.onOpen();
-  }
-
   return (
     <Row gap="sm" align="flex-end">
       <IconButton
         icon="camera-outline"
         tone="primary"
         label={t('chat.attach')}
-        onPress={openSourceSheet}
+        onPress={sourceSheet.onOpen}
       />
       <TextInput
         aria-label={t('chat.kinds.text')}
@@ -53,11 +48,10 @@ export default function Composer({ chatIds, onSendText, onPickFiles }) {
         onPress={sendDraft}
       />
       <MediaSourceSheet
-        isVisible={sourceSheet.isVisible}
+        {...sourceSheet}
         kinds={['photo', 'video']}
         maxCount={MAX_FILES_PER_PICK}
         onPick={onPickFiles}
-        onClose={sourceSheet.onClose}
       />
     </Row>
   );

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
-import { AppText, Button } from '../../../components/ui';
+import { AppText, NextPageButton } from '../../../components/ui';
 import { useBottomInset } from '../../../components/ui/bottomInset';
+import { loadNextPage } from '../../../hooks/usePagedQuery';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { formatDay } from '../../../utils/dateFormat';
@@ -28,21 +29,6 @@ export default function MessageList({ listRef, rows, query, isReadOnly, renderRo
   // The header's height varies. The keyboard may cover the footer's safe-area padding.
   const keyboardVerticalOffset = windowHeight - height - bottomInset;
 
-  function loadEarlierMessages() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  }
-
-  function renderLoadEarlier() {
-    return (
-      <Button
-        variant="text"
-        label={t('chat.loadEarlier')}
-        isBusy={query.isFetchingNextPage}
-        onPress={query.fetchNextPage}
-      />
-    );
-  }
-
   return (
     <View style={styles.container} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <GiftedChat
@@ -59,12 +45,12 @@ export default function MessageList({ listRef, rows, query, isReadOnly, renderRo
           ListHeaderComponent: null,
           initialNumToRender: 15,
           windowSize: 7,
-          onEndReached: loadEarlierMessages,
+          onEndReached: () => loadNextPage(query),
           onEndReachedThreshold: 0.5,
         }}
         renderDay={renderDay}
         renderMessage={renderRow}
-        renderLoadEarlier={renderLoadEarlier}
+        renderLoadEarlier={() => <NextPageButton query={query} label={t('chat.loadEarlier')} />}
         renderInputToolbar={() => footer}
       />
     </View>

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import PriceBreakdown from '../../../components/PriceBreakdown';
-import { AppText, Badge, Button, Card, Column, FooterNote, Row } from '../../../components/ui';
+import { AppText, Badge, Button, Column, FooterNote, Row } from '../../../components/ui';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
-import { countMinutesUntil, formatDayAndTime } from '../../../utils/dateFormat';
+import { formatDayAndTime } from '../../../utils/dateFormat';
 import { formatCents, formatMinutes } from '../../../utils/numberFormat';
+import { formatRemainingTime } from '../../../utils/remainingTime';
+import ClosedOfferCard from './ClosedOfferCard';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5_000;
 
@@ -15,29 +17,15 @@ export default function OfferBubble({ offer, job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useServerTimeMs(EXPIRY_CHECK_INTERVAL_MS);
-  const remainingMinutes = countMinutesUntil(offer.expiresAt, nowMs);
-  const status = offer.status === 'open' && remainingMinutes === 0 ? 'expired' : offer.status;
+  const hasExpired = Date.parse(offer.expiresAt) <= nowMs;
+  const status = offer.status === 'open' && hasExpired ? 'expired' : offer.status;
   const isOpen = status === 'open';
   const timing = offer.slotStart
     ? formatDayAndTime(offer.slotStart)
     : t('chat.offerEta', { duration: formatMinutes(offer.etaMin) });
 
   if (!isOpen && status !== 'accepted') {
-    return (
-      <Card style={styles.card}>
-        <Row wrap gap="xs" justify="space-between">
-          <View>
-            <AppText variant="caption" isMuted>
-              {t('chat.offer')}
-            </AppText>
-            <AppText variant="heading" isMuted style={styles.voidAmount}>
-              {formatCents(offer.totalCents)}
-            </AppText>
-          </View>
-          <Badge tone="neutral" label={t(`chat.offerStatuses.${status}`)} />
-        </Row>
-      </Card>
-    );
+    return <ClosedOfferCard totalCents={offer.totalCents} status={status} style={styles.card} />;
   }
 
   const header = (
@@ -69,7 +57,7 @@ export default function OfferBubble({ offer, job }) {
         />
       )}
       <FooterNote>
-        {t('chat.offerValidity', { duration: formatMinutes(remainingMinutes) })}
+        {t('chat.offerValidity', { duration: formatRemainingTime(offer.expiresAt, nowMs) })}
       </FooterNote>
     </Column>
   );
@@ -83,6 +71,5 @@ export default function OfferBubble({ offer, job }) {
 
 const styles = StyleSheet.create({
   card: { width: '86%', minWidth: 280 },
-  voidAmount: { textDecorationLine: 'line-through' },
   section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -21,6 +22,7 @@ export default function MediaViewerScreen({ navigation, route }) {
   const { media, index = 0, title } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const listRef = useRef(null);
   const slides = buildSlides(media);
   const initialSlideIndex = buildSlides(media.slice(0, index)).length;
@@ -54,7 +56,7 @@ export default function MediaViewerScreen({ navigation, route }) {
           {...slide}
           label={heading}
           viewport={viewport}
-          isActive={slideIndex === activeIndex}
+          isActive={isFocused && slideIndex === activeIndex}
         />
       </View>
     );
@@ -62,7 +64,7 @@ export default function MediaViewerScreen({ navigation, route }) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Row style={styles.header}>
         <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
         <AppText

@@ -3,6 +3,7 @@ import LocationButton from '../../../components/map/LocationButton';
 import { AppText, Card, Column, IconTile, Row } from '../../../components/ui';
 import { useDevicePosition } from '../../../hooks/useDevicePosition';
 import { useTranslation } from '../../../i18n';
+import { isApproximatePosition } from '../../../utils/positionAccuracy';
 
 // Five decimals resolve about one metre.
 function formatCoordinates({ lat, lng }) {
@@ -13,6 +14,8 @@ function formatCoordinates({ lat, lng }) {
 export default function CoordinatesCard() {
   const { t } = useTranslation();
   const device = useDevicePosition();
+  const status =
+    device.position && isApproximatePosition(device.position) ? 'approximate' : device.status;
   return (
     <Card variant="tinted">
       <Row>
@@ -26,7 +29,7 @@ export default function CoordinatesCard() {
             <AppText variant="bodyStrong">{t('location.ownPosition')}</AppText>
           )}
           <AppText variant="caption" isMuted>
-            {t(`safety.positionMessages.${device.status}`)}
+            {t(`safety.positionMessages.${status}`)}
           </AppText>
         </Column>
       </Row>

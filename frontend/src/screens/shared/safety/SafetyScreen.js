@@ -1,7 +1,7 @@
 import { Button, FooterNote, ListCard, ListRow, Screen, Section } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
+import { callEmergencyNumber } from '../../../utils/emergencyCall';
 import CoordinatesCard from './CoordinatesCard';
-import { callEmergencyNumber } from './emergencyCall';
 
 const STEP_ICONS = {
   stop: 'car-sport',

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { buildApproximateLocation } from '../../../../test/adapters/location';
 import { mockApi } from '../../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../../test/renderScreen';
 import SafetyScreen from './SafetyScreen';
@@ -17,4 +18,10 @@ test('dials 112', async () => {
   await pressButton('Call 112');
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
+});
+
+test('warns that an approximate position is not enough for a call', async () => {
+  await renderScreen(SafetyScreen, { adapters: { location: buildApproximateLocation() } });
+
+  expect(await screen.findByText(/only approximate/)).toBeOnTheScreen();
 });

@@ -2,19 +2,13 @@ import { Button, ConfirmSheet } from '../../../../components/ui';
 import { useJobAction } from '../../../../hooks/jobHooks';
 import { useDisclosure } from '../../../../hooks/useDisclosure';
 import { useTranslation } from '../../../../i18n';
-import { showToast } from '../../../../stores/toastStore';
-import { getErrorMessage } from '../../../../utils/errorMessages';
+import { showConflictToast } from '../../../../utils/errorToasts';
 import { formatCents } from '../../../../utils/numberFormat';
-
-// When the mechanic set off first, the refetch removes the sheet that would show the refusal.
-function reportRefusal(error) {
-  if (error.code === 'action_not_allowed') showToast(getErrorMessage(error), 'error');
-}
 
 export default function CancelBookingButton({ job }) {
   const { t } = useTranslation();
   const confirmation = useDisclosure();
-  const mutation = useJobAction(job.id, 'cancel', { onError: reportRefusal });
+  const mutation = useJobAction(job.id, 'cancel', { onError: showConflictToast });
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { ScreenHeader } from '../../../../components/ui';
 import { useServerTimeMs } from '../../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../../i18n';
-import { formatRemainingTime } from '../../requests/remainingTime';
+import { formatRemainingTime } from '../../../../utils/remainingTime';
 
 const CLOCK_INTERVAL_MS = 10_000;
 

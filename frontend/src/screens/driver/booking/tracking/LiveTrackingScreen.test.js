@@ -59,14 +59,14 @@ test('shows the distance when a service job has no ETA', async () => {
   expect(await screen.findByText('2.1 km away')).toBeOnTheScreen();
 });
 
-test('glides the marker to a new ping', async () => {
+test('animates the marker to a new ping', async () => {
   const { queryClient } = await renderTracking(buildPing());
   await screen.findByText('Live');
 
   await receivePing(queryClient, buildPing({ lat: 52.525 }));
 
   expect(screen.getByTestId('map').props.markers).toContainEqual(
-    expect.objectContaining({ label: 'Mechanic', lat: 52.525, isGliding: true }),
+    expect.objectContaining({ label: 'Mechanic', lat: 52.525, isAnimated: true }),
   );
 });
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Touchable } from '../../../components/ui';
-import { fieldStyles } from '../../../components/ui/FieldFrame';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useTranslation } from '../../../i18n';
-import { colors, radius, shadows } from '../../../theme/tokens';
-import { getVehicleName } from '../../../utils/jobLabels';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../i18n';
+import { colors, radius, shadows } from '../../theme/tokens';
+import { getVehicleName } from '../../utils/jobLabels';
+import { AppText, Icon, Touchable } from '../ui';
+import { fieldStyles } from '../ui/FieldFrame';
 import VehicleSheet from './VehicleSheet';
 
 /** Shows `vehicle` and switches among `vehicles`. Without any, it opens the vehicle form. */

@@ -1,7 +1,7 @@
-import { BottomSheet, Button, ListCard, RadioRow } from '../../../components/ui';
-import { useTranslation } from '../../../i18n';
-import { getVehicleName } from '../../../utils/jobLabels';
-import { joinDetails } from '../../../utils/text';
+import { useTranslation } from '../../i18n';
+import { getVehicleName } from '../../utils/jobLabels';
+import { joinDetails } from '../../utils/text';
+import { BottomSheet, Button, ListCard, RadioRow } from '../ui';
 
 export default function VehicleSheet({ vehicles, selectedId, onSelect, onAdd, ...sheetProps }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Touchable } from '../../../components/ui';
-import { colors, radius, shadows } from '../../../theme/tokens';
+import { colors, radius, shadows } from '../../theme/tokens';
+import { AppText, Icon, Touchable } from '../ui';
 
 /** A round button over the map, with an optional short `text`. `label` is for screen readers. */
 export default function FloatingButton({

@@ -1,4 +1,4 @@
-import { callPhoneNumber } from '../../../utils/externalApps';
+import { callPhoneNumber } from './externalApps';
 
 export const EMERGENCY_NUMBER = '112';
 

@@ -1,6 +1,6 @@
-import { translateKey } from '../../../i18n';
-import { countMinutesUntil } from '../../../utils/dateFormat';
-import { formatMinutes } from '../../../utils/numberFormat';
+import { translateKey } from '../i18n';
+import { countMinutesUntil } from './dateFormat';
+import { formatMinutes } from './numberFormat';
 
 const MAX_EXACT_MINUTES = 120;
 
