@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { isTransientError } from '../api/ApiError';
 import { translateKey } from '../i18n';
+import { uploadMedia } from '../services/mediaService';
 import { showToast } from '../stores/toastStore';
 import { getErrorMessage } from '../utils/errorMessages';
-import { uploadMedia } from '../services/mediaService';
 import { prepareFile } from '../utils/mediaFiles';
 
 const MAX_RETRY_COUNT = 3;

@@ -1,4 +1,3 @@
-import JobPrefetcher from '../components/JobPrefetcher';
 import { bookingRoutes } from '../screens/driver/booking/routes';
 import HomeScreen from '../screens/driver/home/HomeScreen';
 import { homeRoutes } from '../screens/driver/home/routes';
@@ -8,6 +7,7 @@ import { vehicleRoutes } from '../screens/driver/vehicles/routes';
 import VehiclesScreen from '../screens/driver/vehicles/VehiclesScreen';
 import JobsScreen from '../screens/shared/jobs/JobsScreen';
 import { safetyRoutes } from '../screens/shared/safety/routes';
+import JobPrefetcher from './JobPrefetcher';
 import RoleTabs from './RoleTabs';
 import ScreenStack from './ScreenStack';
 import { sharedRoutes } from './sharedRoutes';

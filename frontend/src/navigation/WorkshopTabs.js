@@ -1,4 +1,3 @@
-import JobPrefetcher from '../components/JobPrefetcher';
 import { PlaceholderScreen } from '../components/ui';
 import { useApproval } from '../hooks/applicationHooks';
 import { useMembership } from '../hooks/membershipHooks';
@@ -9,6 +8,7 @@ import WorkshopHomeScreen from '../screens/workshop/home/WorkshopHomeScreen';
 import PayoutsScreen from '../screens/workshop/payouts/PayoutsScreen';
 import TeamScreen from '../screens/workshop/settings/TeamScreen';
 import { hasPassedApproval } from '../utils/membership';
+import JobPrefetcher from './JobPrefetcher';
 import RoleTabs from './RoleTabs';
 
 const JOBS_TAB = { name: 'Jobs', component: JobsScreen, titleKey: 'tabs.jobs', icon: 'calendar' };

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { formatDayAndTime } from '../../utils/dateFormat';
 import { formatMinutes } from '../../utils/numberFormat';
-import PriceBreakdown from '../PriceBreakdown';
 import { AppText, Badge, Column } from '../ui';
 import WorkshopIdentity from '../WorkshopIdentity';
+import PriceBreakdown from './PriceBreakdown';
 
 /** An offer's terms: workshop, arrival or slot, what it covers, and the price. */
 export default function OfferSummary({ offer }) {

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { showToast } from '../../stores/toastStore';
 import { colors, radius, spacing, tones } from '../../theme/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { showErrorToast } from '../../utils/errorToasts';
 import { AppText, Icon, Touchable } from '../ui';
 
 const FILE_REJECTION_STATUSES = [413, 422];
@@ -18,7 +18,7 @@ export default function UploadFailure({ error, isReasonVisible, onRetry }) {
       aria-label={label}
       aria-live="polite"
       style={[StyleSheet.absoluteFill, styles.overlay]}
-      onPress={isRejected ? () => showToast(getErrorMessage(error), 'error') : onRetry}
+      onPress={isRejected ? () => showErrorToast(error) : onRetry}
     >
       <Icon name={isRejected ? 'alert-circle' : 'refresh'} color={colors.error} />
       <AppText

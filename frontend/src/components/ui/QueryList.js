@@ -16,8 +16,6 @@ export default function QueryList({ query, renderItem, header, footer, empty, ..
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
 
-  
-
   return (
     <FlatList
       data={query.data}

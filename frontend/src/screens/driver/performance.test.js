@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { buildLocation } from '../../../test/adapters/location';
 import { buildBookedJob, buildJob, buildOffer } from '../../../test/builders/jobs';
 import { buildNearbyWorkshop, VEHICLES } from '../../../test/builders/requests';
 import { buildPage, mockApi } from '../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../test/renderScreen';
 import { queryKeys } from '../../hooks/queryKeys';
 import JobsScreen from '../shared/jobs/JobsScreen';
 import JobScreen from './booking/JobScreen';
@@ -57,10 +57,10 @@ test.each([
 ])('a keystroke in "%s" re-renders only that field', async (label, ScreenComponent) => {
   await renderLoadedScreen(ScreenComponent, buildLocation({ isGranted: false }));
   // The first keystroke also marks the form as dirty.
-  await fireEvent.changeText(screen.getByLabelText(label), '4');
+  await fillField(label, '4');
   renderedTexts.clear();
 
-  await fireEvent.changeText(screen.getByLabelText(label), '42');
+  await fillField(label, '42');
 
   expect([...renderedTexts]).toEqual([label]);
 });

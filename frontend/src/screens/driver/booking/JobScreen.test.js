@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { buildBookedJob, buildJob, buildTimestamp } from '../../../../test/builders/jobs';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { pressButton, pressSheetButton, renderScreen } from '../../../../test/renderScreen';
 import { queryKeys } from '../../../hooks/queryKeys';
 import JobScreen from './JobScreen';
 
@@ -33,7 +33,7 @@ function receiveJob(queryClient, job) {
 
 async function pressAndConfirm(name) {
   await pressButton(name);
-  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await pressSheetButton(name);
 }
 
 test('opens live tracking when the mechanic sets off', async () => {

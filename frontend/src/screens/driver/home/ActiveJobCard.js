@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import JobStatusBadge from '../../../components/JobStatusBadge';
+import JobStatusBadge from '../../../components/job/JobStatusBadge';
 import { ListCard, ListRow } from '../../../components/ui';
 import { useJobs } from '../../../hooks/jobHooks';
 import { useTranslation } from '../../../i18n';

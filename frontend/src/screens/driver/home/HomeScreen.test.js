@@ -9,7 +9,7 @@ import {
 import { buildJob } from '../../../../test/builders/jobs';
 import { BERLIN_POSTCODE, buildNearbyWorkshop, VEHICLES } from '../../../../test/builders/requests';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import HomeScreen from './HomeScreen';
 
 async function renderHome({
@@ -61,7 +61,7 @@ describe('Breakdown help', () => {
     await pressButton('Breakdown help');
     await screen.findByRole('alert');
 
-    await fireEvent.changeText(screen.getByLabelText('Postcode'), '1');
+    await fillField('Postcode', '1');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -101,7 +101,7 @@ describe('Breakdown help', () => {
 
   test('sends the postcode without the location permission', async () => {
     await renderHome({ location: buildLocation({ isGranted: false }) });
-    await fireEvent.changeText(screen.getByLabelText('Postcode'), '10115');
+    await fillField('Postcode', '10115');
 
     await pressButton('Breakdown help');
 

@@ -6,7 +6,7 @@ import { buildMedia } from '../../../../test/builders/media';
 import { BERLIN_POSTCODE, VEHICLES } from '../../../../test/builders/requests';
 import { chooseFromLibrary } from '../../../../test/mediaPicker';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import BookServiceScreen from './BookServiceScreen';
 
 async function chooseCategory(category) {
@@ -69,7 +69,7 @@ test('moves the end of the window along with a later start', async () => {
 test('sends a chosen postcode in place of the position', async () => {
   await renderForm();
   await fireEvent.press(screen.getByRole('radio', { name: 'A postcode' }));
-  await fireEvent.changeText(screen.getByLabelText('Postcode'), '10115');
+  await fillField('Postcode', '10115');
 
   const { postcode, lat } = await sendRequest();
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import ChatList from '../../../components/chat/ChatList';
-import JobStatusBadge from '../../../components/JobStatusBadge';
+import JobStatusBadge from '../../../components/job/JobStatusBadge';
 import PushPermissionNotice from '../../../components/PushPermissionNotice';
 import { EmptyState, Screen } from '../../../components/ui';
 import { useRefetchAtDeadline } from '../../../hooks/jobHooks';

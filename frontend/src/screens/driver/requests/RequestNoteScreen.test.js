@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildJob } from '../../../../test/builders/jobs';
 import { buildMedia } from '../../../../test/builders/media';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import RequestNoteScreen from './RequestNoteScreen';
 
 const PHOTO = buildMedia();
@@ -11,7 +11,7 @@ async function typeNote(text) {
   mockApi.onGet('/jobs/job-1').reply(200, buildJob({ media: [PHOTO] }));
   mockApi.onPatch('/jobs/job-1').reply(200);
   await renderScreen(RequestNoteScreen, { params: { jobId: 'job-1' } });
-  await fireEvent.changeText(await screen.findByLabelText('Description'), text);
+  await fillField('Description', text);
 }
 
 test('saves the note and keeps the attached photo', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildBookedJob } from '../../../../test/builders/jobs';
 import { buildReview } from '../../../../test/builders/reviews';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import RateJobScreen from './RateJobScreen';
 
 const REVIEW_PATH = '/jobs/job-1/review';
@@ -15,7 +15,7 @@ async function renderForm() {
 async function submitReview() {
   await renderForm();
   await fireEvent.press(await screen.findByRole('radio', { name: '4 out of 5 stars' }));
-  await fireEvent.changeText(screen.getByLabelText('Your review (optional)'), 'Quick.');
+  await fillField('Your review (optional)', 'Quick.');
   await pressButton('Send review');
 }
 
@@ -24,8 +24,17 @@ test('sends the stars and the text', async () => {
 
   await submitReview();
 
+  await waitFor(() =>
+    expect(getRequestBodies('post', REVIEW_PATH)).toEqual([{ stars: 4, text: 'Quick.' }]),
+  );
+});
+
+test('closes once the review is saved', async () => {
+  mockApi.onPost(REVIEW_PATH).reply(201, buildReview());
+
+  await submitReview();
+
   await waitFor(() => expect(screen.queryByText('Send review')).toBeNull());
-  expect(getRequestBodies('post', REVIEW_PATH)).toEqual([{ stars: 4, text: 'Quick.' }]);
 });
 
 test('asks for stars before sending', async () => {

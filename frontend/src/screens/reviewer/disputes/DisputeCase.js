@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import DisputeDecisionCard from '../../../components/job/DisputeDecisionCard';
 import DisputeStatementsCard from '../../../components/job/DisputeStatementsCard';
-import JobStatusBadge from '../../../components/JobStatusBadge';
+import JobStatusBadge from '../../../components/job/JobStatusBadge';
 import { Button, ListRow, Screen } from '../../../components/ui';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useTranslation } from '../../../i18n';

@@ -5,7 +5,7 @@ import { buildJob, buildOffer, buildTimestamp } from '../../../../test/builders/
 import { buildMedia } from '../../../../test/builders/media';
 import { chooseFromLibrary } from '../../../../test/mediaPicker';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import { useChatDelivery } from '../../../hooks/chatHooks';
 import { useChatQueueStore } from '../../../stores/chatQueueStore';
 import ChatScreen from './ChatScreen';
@@ -38,7 +38,7 @@ function buildOfferCard(overrides) {
 }
 
 function typeText(text) {
-  return fireEvent.changeText(screen.getByLabelText('Message'), text);
+  return fillField('Message', text);
 }
 
 beforeEach(() => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import PriceBreakdown from '../../../components/PriceBreakdown';
+import PriceBreakdown from '../../../components/job/PriceBreakdown';
 import { AppText, Badge, Button, Column, FooterNote, Row } from '../../../components/ui';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useTranslation } from '../../../i18n';

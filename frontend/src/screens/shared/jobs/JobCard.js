@@ -1,5 +1,5 @@
 import JobListCard from '../../../components/job/JobListCard';
-import JobStatusBadge from '../../../components/JobStatusBadge';
+import JobStatusBadge from '../../../components/job/JobStatusBadge';
 import { Badge } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDayAndTime } from '../../../utils/dateFormat';

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useVideoPlayer } from 'expo-video';
 import { buildMedia } from '../../../../test/builders/media';
 import { pressButton, renderScreen } from '../../../../test/renderScreen';
 import MediaViewerScreen from './MediaViewerScreen';
-import { useVideoPlayer } from 'expo-video';
 
 const VIEWPORT = { width: 390, height: 700 };
 const PDF = buildMedia({

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildBookedJob, buildJob, buildOffer } from '../../../../../test/builders/jobs';
 import { getRequestBodies, mockApi } from '../../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../../test/renderScreen';
+import { fillField, pressButton, renderScreen } from '../../../../../test/renderScreen';
 import { adapters } from '../../../../adapters';
 import { tokeniseCard as tokeniseWithoutProvider } from '../../../../adapters/cardTokeniser';
 import PaymentHoldScreen from './PaymentHoldScreen';
@@ -22,9 +22,9 @@ async function renderFilledForm({
     params: { jobId: 'job-1', offerId: 'offer-1' },
     adapters: { tokeniseCard },
   });
-  await fireEvent.changeText(await screen.findByLabelText('Card number'), cardNumber);
-  await fireEvent.changeText(screen.getByLabelText('Expiry'), '8/49');
-  await fireEvent.changeText(screen.getByLabelText('Security code'), '123');
+  await fillField('Card number', cardNumber);
+  await fillField('Expiry', '8/49');
+  await fillField('Security code', '123');
   return result;
 }
 

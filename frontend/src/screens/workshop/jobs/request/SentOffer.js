@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import PriceBreakdown from '../../../../components/PriceBreakdown';
+import PriceBreakdown from '../../../../components/job/PriceBreakdown';
 import { Button, ListRow, Notice, Screen } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { formatDayAndTime } from '../../../../utils/dateFormat';

@@ -1,6 +1,6 @@
-import { useTranslation } from '../i18n';
-import { useCurrentUser } from '../stores/loginStore';
-import { Badge } from './ui';
+import { useTranslation } from '../../i18n';
+import { useCurrentUser } from '../../stores/loginStore';
+import { Badge } from '../ui';
 
 const STATUS_TONES = {
   requested: 'warning',

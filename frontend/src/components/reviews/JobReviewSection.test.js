@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildBookedJob, buildTimestamp } from '../../../../test/builders/jobs';
-import { buildReview } from '../../../../test/builders/reviews';
-import { mockApi } from '../../../../test/mockApi';
-import { pressButton, renderScreen } from '../../../../test/renderScreen';
+import { buildBookedJob, buildTimestamp } from '../../../test/builders/jobs';
+import { buildReview } from '../../../test/builders/reviews';
+import { mockApi } from '../../../test/mockApi';
+import { pressButton, renderScreen } from '../../../test/renderScreen';
 import JobReviewSection from './JobReviewSection';
 
 function renderSection({ status = 'completed', review = null, reviewableUntil = null } = {}) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ReviewCard from '../../../components/reviews/ReviewCard';
-import { AppText, Button, Card, Column, Section, Skeleton } from '../../../components/ui';
-import { useJobReview } from '../../../hooks/reviewHooks';
-import { useTranslation } from '../../../i18n';
-import { formatShortDate } from '../../../utils/dateFormat';
+import { useJobReview } from '../../hooks/reviewHooks';
+import { useTranslation } from '../../i18n';
+import { formatShortDate } from '../../utils/dateFormat';
+import { AppText, Button, Card, Column, Section, Skeleton } from '../ui';
+import ReviewCard from './ReviewCard';
 
 /** The review of a completed job, or the driver's way to write it while there is still time. */
 export default function JobReviewSection({ job }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useTranslation } from '../i18n';
-import { colors, spacing } from '../theme/tokens';
-import { formatCents } from '../utils/numberFormat';
-import { AppText, KeyValueRow, ListCard, Row } from './ui';
+import { useTranslation } from '../../i18n';
+import { colors, spacing } from '../../theme/tokens';
+import { formatCents } from '../../utils/numberFormat';
+import { AppText, KeyValueRow, ListCard, Row } from '../ui';
 
 /** An offer's parts, labour and total, between an optional `header` and `footer`. */
 export default function PriceBreakdown({ offer, header, footer }) {
