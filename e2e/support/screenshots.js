@@ -45,6 +45,11 @@ function scaleText(fontScale) {
     element.style.fontSize = `${fontSize * fontScale}px`;
     if (lineHeight) element.style.lineHeight = `${lineHeight * fontScale}px`;
   }
+  // `useWrappingStyle` reads a font scale that a browser always reports as 1.
+  for (const element of document.querySelectorAll('[style*=flex-basis]:not([data-scaled])')) {
+    element.dataset.scaled = 'true';
+    element.style.flexBasis = `calc(${element.style.flexBasis} * ${fontScale})`;
+  }
 }
 
 function findSmallTouchTargets(page) {

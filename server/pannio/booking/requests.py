@@ -87,7 +87,9 @@ def insert_request(
         vehicle_mileage_km=vehicle.mileage_km,
         lat=position.lat,
         lng=position.lng,
-        is_position_approximate=request.lat is None or request.lng is None,
+        is_position_approximate=(
+            request.is_position_approximate or request.lat is None or request.lng is None
+        ),
         radius_km=INITIAL_RADII_KM[request.type],
         status=JobStatus.REQUESTED,
         created_at=now,
@@ -134,10 +136,7 @@ def repeat_request(
     request.media_ids = [
         media.id for media in list_attached_media(source, AttachmentPurpose.REQUEST)
     ]
-    job = create_request(session, driver, request, now)
-    if job.idempotency_key == idempotency_key:
-        job.is_position_approximate = source.is_position_approximate
-    return job
+    return create_request(session, driver, request, now)
 
 
 def update_request(session: Session, job: Job, request: UpdateJobRequest, now: datetime) -> None:

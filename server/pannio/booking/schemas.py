@@ -28,6 +28,7 @@ class CreateJobRequest(ApiModel):
     vehicle_id: UUID | None = Field(default=None, description="Defaults to the default vehicle.")
     lat: Latitude | None = None
     lng: Longitude | None = None
+    is_position_approximate: bool = Field(default=False, description="A postcode implies it.")
     postcode: str | None = Field(default=None, max_length=20, description="Replaces lat and lng.")
     category: EmergencyCategory | ServiceCategory | None = None
     description: Note = ""

@@ -36,6 +36,12 @@ def test_retry_returns_the_same_service_job(driver_client):
     assert create_job(driver_client, **SERVICE_FIELDS, idempotencyKey="key") == job_id
 
 
+def test_request_can_mark_its_position_as_approximate(driver_client):
+    job_id = create_job(driver_client, isPositionApproximate=True)
+
+    assert get_job(driver_client, job_id)["isPositionApproximate"] is True
+
+
 def test_postcode_marks_position_as_approximate(driver_client):
     job_id = create_job(driver_client, lat=None, lng=None, postcode="10115")
 
