@@ -29,7 +29,7 @@ export function useRefetchAtDeadline({ data: job, refetch }, deadline) {
   }, [deadline, serverTime, refetch]);
 }
 
-/** `group` is "active" or "past". */
+/** `group` is "active", "past" or "running". */
 export function useJobs(group) {
   return usePagedQuery({
     queryKey: [...queryKeys.jobLists, group],

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import Session, joinedload
 
 from pannio.accounts.models import Role, User
@@ -12,7 +12,7 @@ from pannio.core.local_time import get_local_date, get_start_of_day
 from pannio.core.pagination import Page, PageParams, fetch_page
 from pannio.job_views.request_fields import build_request_fields, compute_rounded_distance_km
 from pannio.job_views.schemas import JobSummary, RequestSummary
-from pannio.jobs.models import ONGOING_STATUSES, Job, JobRecipient, JobType
+from pannio.jobs.models import ONGOING_STATUSES, Job, JobRecipient, JobStatus, JobType
 from pannio.offers.models import Offer
 from pannio.offers.queries import IS_OPEN_OFFER
 from pannio.workshops.models import WorkshopMember
@@ -21,7 +21,18 @@ from pannio.workshops.visibility import is_member_approved, is_workshop_approved
 
 MAX_LISTED_REQUESTS = 100
 
-JobGroup = Literal["active", "past"]
+JobGroup = Literal["active", "past", "running"]
+
+GROUP_FILTERS: dict[JobGroup, ColumnElement[bool]] = {
+    "active": Job.ended_at.is_(None),
+    "past": Job.ended_at.is_not(None),
+    # The active jobs whose driver is waiting at the vehicle.
+    "running": and_(
+        Job.ended_at.is_(None),
+        Job.status.in_(ONGOING_STATUSES),
+        or_(Job.type == JobType.EMERGENCY, Job.status == JobStatus.EN_ROUTE),
+    ),
+}
 
 
 def list_user_jobs(
@@ -31,8 +42,7 @@ def list_user_jobs(
     owner_filter = build_booked_filter(session, member, now) if member else Job.driver_id == user.id
     statement = select(Job).where(owner_filter).options(joinedload(Job.workshop))
     if group is not None:
-        has_ended = Job.ended_at.is_not(None)
-        statement = statement.where(has_ended if group == "past" else ~has_ended)
+        statement = statement.where(GROUP_FILTERS[group])
     jobs, next_cursor = fetch_page(session, statement, Job.created_at, page, descending=True)
     items = build_job_summaries(session, jobs, member.workshop_id if member else None, now)
     return Page(items=items, next_cursor=next_cursor)

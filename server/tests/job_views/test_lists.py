@@ -27,6 +27,27 @@ def test_jobs_are_split_into_active_and_past(driver_client, workshop_client):
     assert groups == [[active_job_id], [past_job_id]]
 
 
+@pytest.mark.parametrize(
+    ("status", "expected_count"), [("booked", 1), ("in_progress", 1), ("completed_pending", 0)]
+)
+def test_emergency_is_running_until_marked_done(
+    driver_client, workshop_client, status, expected_count
+):
+    create_job_with_status(driver_client, workshop_client, status)
+
+    assert len(list_ids(workshop_client, "/jobs", group="running")) == expected_count
+
+
+def test_service_job_is_running_only_during_the_drive(driver_client, workshop_client):
+    slot_start = START_TIME + timedelta(days=2)
+    create_booked_job(driver_client, workshop_client, slot_start)
+    job_id = create_booked_job(driver_client, workshop_client, slot_start)
+
+    workshop_client.post(f"/jobs/{job_id}/start-driving")
+
+    assert list_ids(workshop_client, "/jobs", group="running") == [job_id]
+
+
 def test_workshop_job_list_holds_only_booked_jobs(driver_client, workshop_client):
     create_job(driver_client, **SERVICE_FIELDS)
     booked_job_id = create_booked_job(driver_client, workshop_client)

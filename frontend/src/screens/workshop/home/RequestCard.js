@@ -6,7 +6,7 @@ import { getCategoryIcon, getJobTitle, getVehicleName } from '../../../utils/job
 import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
 import { formatRequestAge } from '../jobs/requestAge';
-import UrgentRequestCard from './UrgentRequestCard';
+import EmergencyRequestCard from './EmergencyRequestCard';
 
 /** One row per request. Only an emergency that still needs an offer gets the large card. */
 export default function RequestCard({ request }) {
@@ -17,7 +17,7 @@ export default function RequestCard({ request }) {
   const openRequest = () => navigation.navigate('Job', { jobId: request.id });
 
   if (isEmergency && !hasOpenOffer) {
-    return <UrgentRequestCard request={request} onPress={openRequest} />;
+    return <EmergencyRequestCard request={request} onPress={openRequest} />;
   }
   return (
     <ListCard>

@@ -19,29 +19,23 @@ import RunningJobCard from './RunningJobCard';
 import { useRequestAnnouncements } from './useRequestAnnouncements';
 
 const CLOCK_INTERVAL_MS = 30_000;
-const RUNNING_STATUSES = ['booked', 'en_route', 'in_progress'];
-
-function isRunningJob({ type, status }) {
-  return type === 'emergency' ? RUNNING_STATUSES.includes(status) : status === 'en_route';
-}
 
 export default function WorkshopHomeScreen() {
   const { t } = useTranslation();
-  const activeJobs = useJobs('active');
+  const runningJobs = useJobs('running');
   const requests = useOpenRequests();
   const appointments = useAppointments();
   const nowMs = useServerTimeMs(CLOCK_INTERVAL_MS);
   useRequestAnnouncements(requests.data);
 
   function buildSections() {
-    const runningJobs = activeJobs.data?.filter(isRunningJob) ?? [];
     // Saved data can be days old, so it is filtered again by the current time.
     const openRequests = requests.data.filter(({ expiresAt }) => Date.parse(expiresAt) > nowMs);
     const sections = [
       {
         key: 'running',
         title: t('workshopJobs.home.running'),
-        items: runningJobs,
+        items: runningJobs.data ?? [],
         hasCards: true,
         renderItem: (job) => <RunningJobCard job={job} />,
       },
@@ -66,7 +60,7 @@ export default function WorkshopHomeScreen() {
 
   const unloadedQuery = [requests, appointments].find((query) => !query.data);
   const refetch = () =>
-    Promise.all([activeJobs, requests, appointments].map((query) => query.refetch()));
+    Promise.all([runningJobs, requests, appointments].map((query) => query.refetch()));
 
   return (
     <Screen header={<AvailabilityHeader />} isScrollable={false}>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { buildLocation } from '../../../../test/adapters/location';
 import { buildBookedJob, buildJob, buildTimestamp } from '../../../../test/builders/jobs';
 import { buildMembership } from '../../../../test/builders/membership';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
@@ -9,12 +10,20 @@ import WorkshopHomeScreen from './WorkshopHomeScreen';
 
 const AVAILABILITY_URL = '/me/workshop/availability';
 
-async function renderHome({ workshop, jobs = [], requests = [], appointments = [] } = {}) {
+async function renderHome({
+  workshop,
+  jobs = [],
+  requests = [],
+  appointments = [],
+  adapters,
+} = {}) {
   mockApi.onGet('/me/workshop').reply(200, buildMembership({ workshop }));
-  mockApi.onGet('/jobs').reply(200, buildPage(jobs));
+  mockApi
+    .onGet('/jobs', { params: { group: 'running', cursor: null } })
+    .reply(200, buildPage(jobs));
   mockApi.onGet('/requests').reply(200, buildPage(requests));
   mockApi.onGet('/appointments').reply(200, buildPage(appointments));
-  const result = await renderScreen(WorkshopHomeScreen, { role: 'workshop_member' });
+  const result = await renderScreen(WorkshopHomeScreen, { role: 'workshop_member', adapters });
   await screen.findByRole('heading', { name: /^REQUESTS/ });
   return result;
 }
@@ -51,6 +60,14 @@ test('leads back to a running emergency', async () => {
   await pressButton(/On the way/);
 
   expect(onNavigate).toHaveBeenCalledWith('Job', { jobId: 'job-1' });
+});
+
+test('warns when the app opens during a drive without the location permission', async () => {
+  const job = buildBookedJob({ status: 'en_route', mechanicId: 'user-1' });
+
+  await renderHome({ jobs: [job], adapters: { location: buildLocation({ isGranted: false }) } });
+
+  expect(await screen.findByRole('button', { name: 'Allow location' })).toBeOnTheScreen();
 });
 
 test('announces a request that arrives later', async () => {

@@ -7,7 +7,7 @@ import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
 import { formatRequestAge } from '../jobs/requestAge';
 
-export default function UrgentRequestCard({ request, onPress }) {
+export default function EmergencyRequestCard({ request, onPress }) {
   const { t } = useTranslation();
   const { category, description, vehicle } = request;
   const problem = category && category !== 'other' && getCategoryLabel(category);
