@@ -37,7 +37,7 @@ test('application steps', async ({ createAccount, openApp, captureScreen, t }) =
   await pressButton(page, t('common.continue'));
   await pressRow(page, t('certificateKinds.liability_insurance'));
   await pressButton(page, t('common.save'));
-  await expect(getVisibleText(page, t('application.fileRequired'))).toBeVisible();
+  await expect(getVisibleText(page, t('documentFile.required'))).toBeVisible();
   await captureScreen(page, 'apply-certificate-invalid');
   await fillCertificate(page, t, 'liability_insurance');
   await captureScreen(page, 'apply-certificate');

@@ -71,7 +71,7 @@ test('viewer with a PDF', async ({ createAccount, openApp, captureScreen, t }) =
   await driver.api.post(`/vehicles/${driver.vehicleId}/documents`, { kind: 'insurance', mediaId });
   const page = await openApp(driver, startFromPush({ vehicleId: driver.vehicleId }));
   await page.getByRole('button', { name: t('vehicleDocuments.kinds.insurance') }).click();
-  await pressButton(page, t('vehicleDocuments.view'));
+  await pressButton(page, t('documentFile.view'));
   await pressButton(page, t('media.next'));
   await captureScreen(page, 'media-viewer-pdf');
 });

@@ -79,7 +79,7 @@ test('vehicle without records', async ({ createAccount, openApp, captureScreen, 
 
   await pressButton(page, t('vehicleDocuments.add'));
   await pressButton(page, t('common.save'));
-  await expect(getVisibleText(page, t('vehicleDocuments.fileRequired'))).toBeVisible();
+  await expect(getVisibleText(page, t('documentFile.required'))).toBeVisible();
   await captureScreen(page, 'vehicle-document-invalid');
 });
 

@@ -94,7 +94,7 @@ export function useDecisions(workshopId) {
 export function useWorkshopAction(workshopId, action, options) {
   return useApiMutation({
     ...options,
-    mutationFn: (reason) => applyWorkshopAction(workshopId, action, reason),
+    mutationFn: ({ reason }) => applyWorkshopAction(workshopId, action, reason),
     invalidatedKeys: [queryKeys.approvals],
   });
 }

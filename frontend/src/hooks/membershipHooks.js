@@ -41,7 +41,7 @@ export function useRemoveMember(memberId, options) {
 }
 
 export function useCreateInvitation(workshopId, options) {
-  return useMembershipMutation((email) => createInvitation(workshopId, email), options);
+  return useMembershipMutation(({ email }) => createInvitation(workshopId, email), options);
 }
 
 export function useRevokeInvitation(invitationId, options) {

@@ -33,7 +33,10 @@ export function usePositionSharing() {
   }, [jobIds, isChecking, isGranted]);
 }
 
-/** Returns "active" only while pings reach the server, else "starting" or the obstacle. */
+/**
+ * Returns "active" while pings reach the server, else "starting", "denied", "offline" or
+ * "unavailable".
+ */
 export function useSharingStatus(jobId) {
   const { isChecking, isGranted } = useLocationPermission();
   const { jobIds, startedAtMs, lastPingAtMs } = usePositionSharingStore();

@@ -2,6 +2,7 @@ import { useTranslation } from '../../i18n';
 import { Badge } from '../ui';
 
 const STATUS_TONES = {
+  incomplete: 'neutral',
   pending: 'warning',
   approved: 'success',
   rejected: 'error',
@@ -10,8 +11,8 @@ const STATUS_TONES = {
   closed: 'neutral',
 };
 
-/** The status of an application, a workshop or a mechanic, in a reviewer's words. */
-export default function ApprovalStatusBadge({ status }) {
+/** The status of an application, a workshop or a mechanic. `label` defaults to the reviewer's. */
+export default function ApprovalStatusBadge({ status, label }) {
   const { t } = useTranslation();
-  return <Badge tone={STATUS_TONES[status]} label={t(`reviewer.statuses.${status}`)} />;
+  return <Badge tone={STATUS_TONES[status]} label={label ?? t(`reviewer.statuses.${status}`)} />;
 }

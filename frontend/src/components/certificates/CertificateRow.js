@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { colors, radius, sizes } from '../../theme/tokens';
 import { getCertificateTitle } from '../../utils/certificateLabels';
 import { formatDate } from '../../utils/dateFormat';
-import MediaThumbnail from '../media/MediaThumbnail';
+import DocumentThumbnail from '../media/DocumentThumbnail';
 import { ListRow } from '../ui';
 import VerdictBadge from './VerdictBadge';
 
@@ -21,7 +19,7 @@ export default function CertificateRow({ certificate, ...rowProps }) {
     : t('certificates.issuedOn', { date: formatDate(issuedOn) });
   return (
     <ListRow
-      left={<MediaThumbnail media={media} style={styles.thumbnail} />}
+      left={<DocumentThumbnail media={media} />}
       title={getCertificateTitle(certificate)}
       subtitle={date}
       right={<VerdictBadge certificate={certificate} />}
@@ -29,13 +27,3 @@ export default function CertificateRow({ certificate, ...rowProps }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    width: 34,
-    height: sizes.touchTarget,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.small,
-  },
-});

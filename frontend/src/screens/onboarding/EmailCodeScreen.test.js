@@ -64,14 +64,16 @@ test('opens account creation when the address has no account', async () => {
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('CreateAccount', LINK));
 });
 
-test('offers a new code only after 30 seconds', async () => {
+test.each([
+  [28, 0],
+  [31, 1],
+])('after %i seconds shows %i buttons for a new code', async (elapsedSeconds, expectedCount) => {
   jest.useFakeTimers();
   await renderEmailCode({ isRequested: true });
-  expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
-  await act(() => jest.advanceTimersByTime(31_000));
+  await act(() => jest.advanceTimersByTime(elapsedSeconds * 1_000));
 
-  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: 'Send a new code' })).toHaveLength(expectedCount);
 });
 
 test('clears the old code after sending a new one', async () => {

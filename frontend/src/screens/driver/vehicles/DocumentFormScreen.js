@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useForm } from 'react-hook-form';
+import DocumentFileField from '../../../components/media/DocumentFileField';
 import {
   Button,
   ChipGroup,
@@ -18,7 +19,6 @@ import { useTranslation } from '../../../i18n';
 import { formatIsoDate } from '../../../utils/dateFormat';
 import { applyFieldErrors } from '../../../utils/forms';
 import DeleteButton from './DeleteButton';
-import DocumentFileField from './DocumentFileField';
 
 const DOCUMENT_KINDS = ['registration', 'insurance', 'inspection', 'invoice', 'other'];
 const KIND_RULES = { required: 'document_kind_required' };
@@ -38,7 +38,6 @@ export default function DocumentFormScreen({ navigation, route }) {
   const { isDirty, isSubmitted } = form.formState;
   const [mediaId] = uploader.mediaIds;
   const hasChanges = isDirty || !uploader.isSettled || mediaId !== document?.media.id;
-  const isFileMissing = isSubmitted && uploader.uploads.length === 0;
   const title = document ? t(`vehicleDocuments.kinds.${document.kind}`) : t('vehicleDocuments.add');
 
   const saveDocument = form.handleSubmit(({ kind, expiresOn }) => {
@@ -63,11 +62,7 @@ export default function DocumentFormScreen({ navigation, route }) {
 
   return (
     <Screen title={title} footer={footer}>
-      <DocumentFileField
-        uploader={uploader}
-        title={document && title}
-        error={isFileMissing && t('vehicleDocuments.fileRequired')}
-      />
+      <DocumentFileField uploader={uploader} title={document && title} isSubmitted={isSubmitted} />
       <FormField
         as={ChipGroup}
         control={form.control}

@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native';
-import MediaThumbnail from '../../../components/media/MediaThumbnail';
+import DocumentThumbnail from '../../../components/media/DocumentThumbnail';
 import { ListRow } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { radius, sizes, spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dateFormat';
 import ExpiryBadge from './ExpiryBadge';
 
@@ -11,7 +9,7 @@ export default function DocumentRow({ document: { kind, media, expiresOn }, onPr
   const expiryKey = kind === 'inspection' ? 'vehicleDocuments.due' : 'vehicleDocuments.until';
   return (
     <ListRow
-      left={<MediaThumbnail media={media} style={styles.thumbnail} />}
+      left={<DocumentThumbnail media={media} />}
       title={t(`vehicleDocuments.kinds.${kind}`)}
       subtitle={
         expiresOn ? t(expiryKey, { date: formatDate(expiresOn) }) : t('vehicleDocuments.noExpiry')
@@ -21,12 +19,3 @@ export default function DocumentRow({ document: { kind, media, expiresOn }, onPr
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    width: sizes.touchTarget - 2 * spacing.xs,
-    height: sizes.touchTarget,
-    marginHorizontal: spacing.xs,
-    borderRadius: radius.small,
-  },
-});

@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
 import CaseCard from '../../../components/approvals/CaseCard';
-import MediaThumbnail from '../../../components/media/MediaThumbnail';
+import DocumentThumbnail from '../../../components/media/DocumentThumbnail';
 import { Badge } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { colors, radius } from '../../../theme/tokens';
 import { joinDetails } from '../../../utils/text';
 import WaitingBadge from './WaitingBadge';
 
@@ -19,7 +17,7 @@ export default function ApplicationCard({ application, onPress }) {
 
   return (
     <CaseCard
-      left={<MediaThumbnail media={application.preview} style={styles.preview} />}
+      left={<DocumentThumbnail media={application.preview} height={70} />}
       title={application.name}
       subtitle={joinDetails(origin, documents)}
       onPress={onPress}
@@ -36,13 +34,3 @@ export default function ApplicationCard({ application, onPress }) {
     </CaseCard>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: {
-    width: 52,
-    height: 70,
-    borderWidth: 1,
-    borderColor: colors.track,
-    borderRadius: radius.small,
-  },
-});

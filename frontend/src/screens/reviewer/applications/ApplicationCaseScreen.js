@@ -6,7 +6,7 @@ import { useApplicationCase } from '../../../hooks/approvalHooks';
 import { useTranslation } from '../../../i18n';
 import { formatTimeAgo } from '../../../utils/dateFormat';
 import ApplicantSection from './ApplicantSection';
-import ApplicationFacts from './ApplicationFacts';
+import ApplicationDetails from './ApplicationDetails';
 import CertificateChecklist from './CertificateChecklist';
 import ChangesCard from './ChangesCard';
 import DecisionFooter from './DecisionFooter';
@@ -45,7 +45,7 @@ export default function ApplicationCaseScreen({ route }) {
       )}
       <DuplicatesCard duplicates={application.duplicates} />
       <ChangesCard application={application} />
-      <ApplicationFacts application={application} />
+      <ApplicationDetails application={application} />
       <CertificateChecklist application={application} scrollRef={scrollRef} />
       {!isMechanic && <PinSection application={application} />}
       <ApplicantSection application={application} />

@@ -2,8 +2,8 @@ import { AppText, Card } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { getCertificateTitle } from '../../../utils/certificateLabels';
 import { formatKilometres } from '../../../utils/numberFormat';
+import { listChangedDetails } from './changedDetails';
 import ChangeItem from './ChangeItem';
-import { listChangedDetails } from './changes';
 
 /** What differs from the approved values or the last submission. A first application has none. */
 export default function ChangesCard({ application }) {

@@ -1,5 +1,5 @@
 import { BackButton, MapScreen } from '../../../components/ui';
-import ApplicationFacts from './ApplicationFacts';
+import ApplicationDetails from './ApplicationDetails';
 import PinMap from './PinMap';
 
 /** The map of a case on its own screen, where dragging it does not compete with scrolling. */
@@ -10,7 +10,7 @@ export default function PinScreen({ route }) {
       map={<PinMap application={application} isInteractive />}
       controls={<BackButton isFloating />}
     >
-      <ApplicationFacts application={application} />
+      <ApplicationDetails application={application} />
     </MapScreen>
   );
 }

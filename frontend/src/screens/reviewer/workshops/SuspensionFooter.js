@@ -1,5 +1,5 @@
-import { useForm } from 'react-hook-form';
-import { Button, ConfirmSheet, FooterNote, FormField } from '../../../components/ui';
+import FieldSheet from '../../../components/FieldSheet';
+import { Button, FooterNote } from '../../../components/ui';
 import { useWorkshopAction } from '../../../hooks/approvalHooks';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useTranslation } from '../../../i18n';
@@ -16,7 +16,6 @@ const ACTION_OPTIONS = {
 export default function SuspensionFooter({ workshop }) {
   const { t } = useTranslation();
   const confirmation = useDisclosure();
-  const form = useForm({ defaultValues: { reason: '' } });
   const action = workshop.status === 'suspended' ? 'reinstate' : 'suspend';
   const isAllowed = workshop.allowedActions.includes(action);
   const { buttonVariant, confirmVariant, rules } = ACTION_OPTIONS[action];
@@ -37,26 +36,21 @@ export default function SuspensionFooter({ workshop }) {
         isDisabled={!isAllowed}
         onPress={confirmation.onOpen}
       />
-      <ConfirmSheet
+      <FieldSheet
         {...confirmation}
         variant={confirmVariant}
         title={t(`reviewer.actionTitles.${action}`)}
         message={t(`reviewer.actionMessages.${action}`)}
         confirmLabel={label}
         mutation={mutation}
-        onConfirm={form.handleSubmit(({ reason }) =>
-          mutation.mutate(reason, { onSuccess: confirmation.onClose }),
-        )}
-      >
-        <FormField
-          control={form.control}
-          name="reason"
-          rules={rules}
-          label={action === 'suspend' ? t('reviewer.reasonLabel') : t('reviewer.logNoteLabel')}
-          maxLength={500}
-          multiline
-        />
-      </ConfirmSheet>
+        field={{
+          name: 'reason',
+          rules,
+          label: action === 'suspend' ? t('reviewer.reasonLabel') : t('reviewer.logNoteLabel'),
+          maxLength: 500,
+          multiline: true,
+        }}
+      />
     </>
   );
 }

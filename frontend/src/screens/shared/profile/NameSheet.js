@@ -1,16 +1,17 @@
 import NameField from '../../../components/account/NameField';
+import FieldSheet from '../../../components/FieldSheet';
 import { useUpdateProfile } from '../../../hooks/profileHooks';
 import { useTranslation } from '../../../i18n';
 import { REQUIRED_TEXT } from '../../../utils/forms';
-import FieldSheet from './FieldSheet';
 
 export default function NameSheet({ user, onClose }) {
   const { t } = useTranslation();
   const mutation = useUpdateProfile();
   return (
     <FieldSheet
+      isVisible
       title={t('profile.changeName')}
-      field={{ as: NameField, name: 'name', rules: REQUIRED_TEXT }}
+      field={{ as: NameField, name: 'name', rules: REQUIRED_TEXT, autoFocus: true }}
       defaultValue={user.name}
       mutation={mutation}
       successMessage={t('profile.nameSaved')}

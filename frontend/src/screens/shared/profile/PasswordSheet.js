@@ -1,7 +1,7 @@
 import PasswordField from '../../../components/account/PasswordField';
+import FieldSheet from '../../../components/FieldSheet';
 import { useSetPassword } from '../../../hooks/profileHooks';
 import { useTranslation } from '../../../i18n';
-import FieldSheet from './FieldSheet';
 
 const MIN_PASSWORD_LENGTH = 8;
 const PASSWORD_RULES = {
@@ -13,6 +13,7 @@ export default function PasswordSheet({ user, onClose }) {
   const mutation = useSetPassword();
   return (
     <FieldSheet
+      isVisible
       title={user.hasPassword ? t('profile.changePassword') : t('profile.setPassword')}
       message={t('profile.passwordMessage')}
       field={{
@@ -22,6 +23,7 @@ export default function PasswordSheet({ user, onClose }) {
         label: t('profile.newPassword'),
         hint: t('profile.passwordHint'),
         autoComplete: 'new-password',
+        autoFocus: true,
       }}
       mutation={mutation}
       successMessage={t('profile.passwordSaved')}

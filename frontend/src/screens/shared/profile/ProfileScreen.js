@@ -1,7 +1,7 @@
 import { HeroStatusBar, Screen } from '../../../components/ui';
 import { useProfileSync } from '../../../hooks/profileHooks';
 import { useCurrentUser } from '../../../stores/loginStore';
-import WorkshopProfileRows from '../../workshop/settings/WorkshopProfileRows';
+import WorkshopSection from '../../workshop/settings/WorkshopSection';
 import AboutSection from './AboutSection';
 import AccountSection from './AccountSection';
 import Credits from './Credits';
@@ -18,7 +18,7 @@ export default function ProfileScreen() {
     <Screen header={<HeroStatusBar />} onRefresh={profileQuery.refetch}>
       <ProfileHero user={user} />
       {isDeletionPending && <DeletionNotice requestedAt={user.deletionRequestedAt} />}
-      {user.role === 'workshop_member' && <WorkshopProfileRows />}
+      {user.role === 'workshop_member' && <WorkshopSection />}
       <AccountSection user={user} />
       <AboutSection />
       <SignOutButton />

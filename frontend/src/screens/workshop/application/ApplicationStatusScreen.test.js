@@ -36,7 +36,7 @@ async function uploadReplacement() {
   await pressButton('Replace document');
   await pressButton('Add PDF or photo');
   await chooseFromLibrary();
-  await screen.findByRole('button', { name: /^View / });
+  await screen.findByRole('button', { name: 'View' });
   await pressButton('Save');
 }
 
@@ -136,6 +136,18 @@ test('asks a closed workshop for no document', async () => {
 
   await screen.findByText('The workshop is closed');
   expect(screen.queryByText('DOCUMENTS')).toBeNull();
+});
+
+test('lets the mechanic of a closed workshop leave it', async () => {
+  const membership = buildMembership({
+    workshop: { status: 'closed' },
+    member: { isOwner: false },
+  });
+  mockApplicant({ membership, allowedApplicationKind: null });
+
+  await renderStatus();
+
+  expect(await screen.findByRole('button', { name: /^Leave/ })).toBeOnTheScreen();
 });
 
 test('shows the reason for a suspension', async () => {

@@ -4,23 +4,25 @@ import { useStatusAnnouncement } from '../../../hooks/useStatusAnnouncement';
 import { useTranslation } from '../../../i18n';
 import { useCurrentUser } from '../../../stores/loginStore';
 import BookedJob from './booked/BookedJob';
+import { isDriving } from './driving/isDriving';
 import OnTheWay from './driving/OnTheWay';
 import RequestDetail from './request/RequestDetail';
 
 /** A job in whatever status it has. With `isDetailView`, a drive shows its details, not its map. */
-export default function JobScreen({ route }) {
+export default function JobScreen({ navigation, route }) {
   const { jobId, isDetailView = false } = route.params;
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useJob(jobId);
   const job = query.data;
   // A lost request has the status "booked", which would be announced as if it were won.
-  useStatusAnnouncement(job?.isLost ? undefined : job);
+  const announcedJob = job?.isLost ? undefined : job;
+  // After the drive, the screen below the detail view shows the same details.
+  useStatusAnnouncement(announcedJob, isDetailView ? navigation.goBack : undefined);
 
   if (!job) return <PlaceholderScreen title={t('workshopJobs.job.title')} query={query} />;
   // A notification can swap `jobId` in place, and typed input must not carry over to another job.
   if (!job.workshop) return <RequestDetail key={jobId} job={job} onRefresh={query.refetch} />;
-  const isDriving = job.status === 'en_route' && job.mechanicId === user?.id;
-  if (isDriving && !isDetailView) return <OnTheWay key={jobId} job={job} />;
+  if (isDriving(job, user) && !isDetailView) return <OnTheWay key={jobId} job={job} />;
   return <BookedJob key={jobId} job={job} onRefresh={query.refetch} />;
 }

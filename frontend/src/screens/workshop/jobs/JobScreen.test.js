@@ -110,6 +110,21 @@ test('cancels with the typed reason', async () => {
   );
 });
 
+test('closes the detail view of a drive after "Arrived"', async () => {
+  const job = buildBookedJob({
+    status: 'en_route',
+    mechanicId: 'user-1',
+    allowedActions: ['start_work'],
+  });
+  await renderWorkshopJob(JobScreen, job, { params: { jobId: job.id, isDetailView: true } });
+  await screen.findByRole('button', { name: 'Arrived' });
+  mockApi.onGet('/jobs/job-1').reply(200, { ...job, status: 'in_progress', allowedActions: [] });
+
+  await pressButton('Arrived');
+
+  await waitFor(() => expect(screen.queryAllByRole('heading')).toHaveLength(0));
+});
+
 test('names the colleague who is driving', async () => {
   const colleague = { mechanicId: 'user-2', mechanicName: 'Emre Yılmaz' };
 

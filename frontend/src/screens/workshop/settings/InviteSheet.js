@@ -1,48 +1,32 @@
-import { useForm } from 'react-hook-form';
 import EmailField from '../../../components/account/EmailField';
-import { BottomSheet, Button, ErrorNotice, FormField } from '../../../components/ui';
+import FieldSheet from '../../../components/FieldSheet';
 import { useCreateInvitation } from '../../../hooks/membershipHooks';
 import { useTranslation } from '../../../i18n';
-import { showToast } from '../../../stores/toastStore';
-import { applyFieldErrors, REQUIRED_TEXT } from '../../../utils/forms';
+import { REQUIRED_TEXT } from '../../../utils/forms';
 
 export default function InviteSheet({ workshopId, onClose }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { email: '' } });
-  const mutation = useCreateInvitation(workshopId, {
-    onSuccess: () => showToast(t('team.invitationSent')),
-    onError: (error) => applyFieldErrors(form, error),
-  });
-  const sendInvitation = form.handleSubmit(({ email }) =>
-    mutation.mutate(email, { onSuccess: onClose }),
-  );
+  const mutation = useCreateInvitation(workshopId);
 
   return (
-    <BottomSheet
+    <FieldSheet
       isVisible
       title={t('team.invite')}
       message={t('team.inviteMessage')}
-      footer={
-        <Button
-          label={t('team.sendInvitation')}
-          isBusy={mutation.isPending}
-          onPress={sendInvitation}
-        />
-      }
+      field={{
+        as: EmailField,
+        name: 'email',
+        rules: REQUIRED_TEXT,
+        label: t('team.email'),
+        placeholder: '',
+        autoComplete: 'off',
+        autoFocus: true,
+        enterKeyHint: 'send',
+      }}
+      confirmLabel={t('team.sendInvitation')}
+      mutation={mutation}
+      successMessage={t('team.invitationSent')}
       onClose={onClose}
-    >
-      <FormField
-        as={EmailField}
-        control={form.control}
-        name="email"
-        rules={REQUIRED_TEXT}
-        label={t('team.email')}
-        placeholder=""
-        autoComplete="off"
-        enterKeyHint="send"
-        onSubmitEditing={sendInvitation}
-      />
-      {!mutation.error?.fields?.email && <ErrorNotice error={mutation.error} />}
-    </BottomSheet>
+    />
   );
 }

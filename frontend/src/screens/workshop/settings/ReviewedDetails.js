@@ -3,7 +3,7 @@ import { Button, ListCard, Section } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { buildApplicationValues } from '../application/applicationValues';
 import DetailsSection from '../application/DetailsSection';
-import DocumentRow from '../application/documents/DocumentRow';
+import DocumentSlotRow from '../application/documents/DocumentSlotRow';
 
 /** The approved details and the certificates in force, which only a reviewer can change. */
 export default function ReviewedDetails({ applicant }) {
@@ -20,7 +20,7 @@ export default function ReviewedDetails({ applicant }) {
       <Section title={t('application.steps.documents')}>
         <ListCard>
           {approval.certificates.map((certificate) => (
-            <DocumentRow key={certificate.id} slot={{ certificate }} isEditable={false} />
+            <DocumentSlotRow key={certificate.id} slot={{ certificate }} isEditable={false} />
           ))}
         </ListCard>
         <Button

@@ -36,7 +36,7 @@ export default function SentInvitationRow({ invitation, workshopId }) {
           variant="secondary"
           label={t('team.resendInvitation')}
           isBusy={resending.isPending}
-          onPress={() => resending.mutate(invitation.email)}
+          onPress={() => resending.mutate(invitation)}
         />
         <Button
           variant="dangerSecondary"

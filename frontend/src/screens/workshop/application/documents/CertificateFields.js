@@ -1,5 +1,6 @@
 import { DateField, FormField } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
+import { getServerTimeMs } from '../../../../stores/serverClockStore';
 import { countDaysUntil } from '../../../../utils/dateFormat';
 import { REQUIRED_TEXT, REQUIRED_VALUE } from '../../../../utils/forms';
 
@@ -31,6 +32,7 @@ export default function CertificateFields({ control, requirement: { kind, isExpi
         name="issuedOn"
         rules={ISSUE_DATE_RULES}
         label={t('application.issuedOn')}
+        maximumDate={new Date(getServerTimeMs())}
       />
       <FormField
         as={DateField}

@@ -3,13 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import DocumentFileField from '../../../../components/media/DocumentFileField';
 import { Button, DiscardGuard, Notice, Screen } from '../../../../components/ui';
 import { useUploads } from '../../../../hooks/useUploads';
 import { useTranslation } from '../../../../i18n';
 import { formatIsoDate } from '../../../../utils/dateFormat';
 import { buildCertificateValues } from '../applicationValues';
 import CertificateFields from './CertificateFields';
-import CertificateFileField from './CertificateFileField';
 
 function buildFormValues({ title = '', issuedOn, expiresOn } = {}, needsNewDates) {
   const parseDate = (isoDate) => (isoDate && !needsNewDates ? dayjs(isoDate).toDate() : null);
@@ -69,7 +69,7 @@ export default function CertificateForm({
   return (
     <Screen title={title} subtitle={t(`application.documentNames.${kind}`)} footer={footer}>
       <Notice tone="neutral" message={t(`application.documentHints.${kind}`)} />
-      <CertificateFileField title={title} uploader={uploader} isSubmitted={isSubmitted} />
+      <DocumentFileField title={title} uploader={uploader} isSubmitted={isSubmitted} />
       <CertificateFields control={form.control} requirement={requirement} />
       {certificate && !isRequired && (
         <Button

@@ -12,18 +12,18 @@ export function findSubmittedCertificate({ application, approval }, values) {
 }
 
 export function buildUnsentCertificate(values, mediaQuery) {
-  const isLost = mediaQuery.error?.status === 404;
+  const isFileDeleted = mediaQuery.error?.status === 404;
   return {
     ...values,
     isUnsent: true,
-    isLost,
+    isFileDeleted,
     isExpired: values.expiresOn !== null && countDaysUntil(values.expiresOn) < 0,
-    media: isLost ? undefined : mediaQuery.data,
+    media: isFileDeleted ? undefined : mediaQuery.data,
   };
 }
 
 function findProblem(certificate, hasChangedDetails) {
-  if (certificate.isLost) return 'lost';
+  if (certificate.isFileDeleted) return 'fileDeleted';
   if (certificate.isExpired) return 'expired';
   const isAnswered = hasChangedDetails && DETAIL_REASON_CODES.includes(certificate.reasonCode);
   return certificate.verdict === 'rejected' && !isAnswered ? 'rejected' : null;

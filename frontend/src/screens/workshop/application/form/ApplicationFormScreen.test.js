@@ -59,6 +59,34 @@ test('goes back one step and keeps its input', async () => {
   expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('Autohaus Lindner');
 });
 
+test('goes back one step on the iOS swipe', async () => {
+  await openAddressStep();
+
+  await fireEvent(screen.getByLabelText('Postcode'), 'nativeDismissCancelled', {
+    nativeEvent: { dismissCount: 1 },
+  });
+
+  expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
+});
+
+test('closes from a later step with one tap', async () => {
+  await openAddressStep();
+
+  await pressButton('Save and close');
+
+  expect(screen.queryAllByRole('heading')).toHaveLength(0);
+});
+
+test('keeps the camera still when a tap moves the pin', async () => {
+  await openAddressStep();
+  await fillField('Postcode', '12045');
+  const [pinMap] = await screen.findAllByTestId('map');
+
+  await fireEvent(pinMap, 'press', { lat: 52.51, lng: 13.42 });
+
+  expect(pinMap.props).toMatchObject({ centre: POSTCODE_CENTRE, markers: [{ lat: 52.51 }] });
+});
+
 test("draws the radius around the postcode's centre", async () => {
   await openAddressStep();
   await fillField('Postcode', '12045');

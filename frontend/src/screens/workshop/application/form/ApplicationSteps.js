@@ -15,9 +15,11 @@ const STEPS = [
 ];
 // An approved workshop changes these in its settings, without a review.
 const INITIAL_ONLY_FIELDS = ['description', 'phone', 'radiusKm'];
+// The back button and Android's back dispatch the first, and the swipe on iOS the second.
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Shows the steps in order until the summary is reached. From then on, each step returns to it. */
-export default function ApplicationSteps({ applicant }) {
+export default function ApplicationSteps({ applicant, isClosing, onClose }) {
   const { draft, workshop, application, allowedKind, updateDraft } = applicant;
   const navigation = useNavigation();
   const [serverError, setServerError] = useState(null);
@@ -39,9 +41,8 @@ export default function ApplicationSteps({ applicant }) {
     if (invalidStep) openStep(invalidStep.name, error);
   }
 
-  // The back button and Android's back go back one step. Any other action closes the form.
-  usePreventRemove(Boolean(previousName), ({ data: { action } }) =>
-    action.type === 'GO_BACK' ? openStep(previousName) : navigation.dispatch(action),
+  usePreventRemove(Boolean(previousName) && !isClosing, ({ data: { action } }) =>
+    BACK_ACTION_TYPES.includes(action.type) ? openStep(previousName) : navigation.dispatch(action),
   );
 
   const step = {
@@ -53,6 +54,7 @@ export default function ApplicationSteps({ applicant }) {
     ),
     serverError,
     returnsToSummary,
+    closeForm: onClose,
     openStep,
     openStepWithError,
     openNextStep: () => openStep(returnsToSummary ? 'summary' : STEPS[index + 1].name),

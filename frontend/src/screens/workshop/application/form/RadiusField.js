@@ -3,7 +3,7 @@ import { AppText, FieldFrame, IconButton, Row } from '../../../../components/ui'
 import { useTranslation } from '../../../../i18n';
 import { opacity, spacing } from '../../../../theme/tokens';
 import { formatKilometres } from '../../../../utils/numberFormat';
-import WorkshopMap from './WorkshopMap';
+import WorkshopMapCard from './WorkshopMapCard';
 
 const RADIUS_OPTIONS_KM = [1, 2, 3, 5, 8, 10, 15, 20, 25, 30, 35, 40, 45, 50];
 // The fixed part makes the circle grow on screen with the radius.
@@ -25,8 +25,8 @@ export default function RadiusField({ centre: { lat, lng }, value, error, onChan
 
   return (
     <FieldFrame label={t('application.radius')} hint={t('application.radiusHint')} error={error}>
-      <WorkshopMap
-        centre={{ lat, lng }}
+      <WorkshopMapCard
+        position={{ lat, lng }}
         spanKm={value * MAP_SPAN_PER_RADIUS + MAP_MARGIN_KM}
         circles={[{ lat, lng, radiusKm: value, tone: 'brand' }]}
       >
@@ -45,7 +45,7 @@ export default function RadiusField({ centre: { lat, lng }, value, error, onChan
             {...buildButtonProps(RADIUS_OPTIONS_KM.find((option) => option > value))}
           />
         </Row>
-      </WorkshopMap>
+      </WorkshopMapCard>
     </FieldFrame>
   );
 }

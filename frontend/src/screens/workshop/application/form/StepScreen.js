@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, IconButton, Row, Screen } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
@@ -7,9 +6,9 @@ import { colors, radius } from '../../../../theme/tokens';
 /** The frame of a step. Its default footer validates `form` and opens the next step. */
 export default function StepScreen({ step, form, footer, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const closeButton = (
-    <IconButton icon="close" label={t('application.saveAndClose')} onPress={navigation.pop} />
+    <IconButton icon="close" label={t('application.saveAndClose')} onPress={step.closeForm} />
   );
   const continueButton = form && (
     <Button

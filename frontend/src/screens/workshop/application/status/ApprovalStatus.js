@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Badge, Button, Screen, Section } from '../../../../components/ui';
+import ApprovalStatusBadge from '../../../../components/approvals/ApprovalStatusBadge';
+import { Button, Screen, Section } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { hasPassedApproval } from '../../../../utils/membership';
 import LeaveWorkshopButton from '../../settings/LeaveWorkshopButton';
@@ -14,15 +15,6 @@ import DiscardChangeButton from './DiscardChangeButton';
 import { getStage } from './progress';
 import ProgressCard from './ProgressCard';
 import RestrictionCard from './RestrictionCard';
-
-const STATUS_TONES = {
-  incomplete: 'neutral',
-  pending: 'warning',
-  approved: 'success',
-  rejected: 'error',
-  suspended: 'error',
-  closed: 'neutral',
-};
 
 function getStatus({ member, application }, restriction) {
   if (restriction === 'closed') return 'closed';
@@ -40,6 +32,7 @@ export default function ApprovalStatus({ applicant, onRefresh }) {
   const status = getStatus(applicant, restriction);
   const hasPassed = hasPassedApproval(applicant);
   const isInProgress = !hasPassed || application !== null || changedFields.length > 0;
+  const canLeave = !member.isOwner && (!hasPassed || status === 'closed');
   const hasDraft = isInProgress && allowedKind !== null;
 
   function renderFooter() {
@@ -55,7 +48,7 @@ export default function ApprovalStatus({ applicant, onRefresh }) {
       key={application?.status}
       title={hasPassed ? t('approval.approvedTitle') : t('approval.title')}
       subtitle={workshop.name}
-      headerRight={<Badge tone={STATUS_TONES[status]} label={t(`approval.statuses.${status}`)} />}
+      headerRight={<ApprovalStatusBadge status={status} label={t(`approval.statuses.${status}`)} />}
       footer={renderFooter()}
       onRefresh={onRefresh}
     >
@@ -80,7 +73,7 @@ export default function ApprovalStatus({ applicant, onRefresh }) {
       )}
       {hasPassed && hasDraft && <DiscardChangeButton resetDraft={applicant.resetDraft} />}
       {!hasPassed && <AccountRows />}
-      {!hasPassed && !member.isOwner && <LeaveWorkshopButton member={member} />}
+      {canLeave && <LeaveWorkshopButton member={member} />}
     </Screen>
   );
 }

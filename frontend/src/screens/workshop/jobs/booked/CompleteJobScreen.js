@@ -88,7 +88,7 @@ export default function CompleteJobScreen({ navigation, route }) {
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
-      <DiscardGuard isDirty={isDirty} mutation={mutation} />
+      <DiscardGuard isDirty={isDirty && job.status === 'in_progress'} mutation={mutation} />
     </Screen>
   );
 }

@@ -16,8 +16,8 @@ export default function SharingNotice({ jobId }) {
   return (
     <Notice
       tone="warning"
-      title={t('workshopJobs.sharing.obstacleTitle')}
-      message={t(`workshopJobs.sharingObstacles.${status}`)}
+      title={t('workshopJobs.sharing.failureTitle')}
+      message={t(`workshopJobs.sharingFailures.${status}`)}
     >
       <Button
         variant="secondary"

@@ -6,7 +6,7 @@ import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
 import { formatAddress, formatServices } from '../../../utils/workshopLabels';
 
-export default function ApplicationFacts({ application }) {
+export default function ApplicationDetails({ application }) {
   const { t } = useTranslation();
 
   if (application.kind === 'mechanic') {

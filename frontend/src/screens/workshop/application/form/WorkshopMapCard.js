@@ -4,8 +4,8 @@ import IconMarker from '../../../../components/map/IconMarker';
 import { ListCard } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 
-/** A map card with the workshop's marker at `centre`. `children` go below the map. */
-export default function WorkshopMap({ centre: { lat, lng }, children, ...mapProps }) {
+/** A map card with the workshop's marker at `position`. `children` go below the map. */
+export default function WorkshopMapCard({ position: { lat, lng }, children, ...mapProps }) {
   const { t } = useTranslation();
   const element = <IconMarker icon="construct" />;
   return (

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import MediaSourceSheet from '../../../components/media/MediaSourceSheet';
-import MediaThumbnail from '../../../components/media/MediaThumbnail';
-import UploadGrid from '../../../components/media/UploadGrid';
-import { Button, Card, Row, Touchable } from '../../../components/ui';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useTranslation } from '../../../i18n';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../i18n';
+import { AppText, Button, Card, Row, Touchable } from '../ui';
+import MediaSourceSheet from './MediaSourceSheet';
+import MediaThumbnail from './MediaThumbnail';
+import UploadGrid from './UploadGrid';
 
 const FILE_KINDS = ['photo', 'pdf'];
 
 /** Uploads one file through `uploader`, then previews it. `title` heads the viewer. */
-export default function DocumentFileField({ uploader, title, error }) {
+export default function DocumentFileField({ uploader, title, isSubmitted }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sourceSheet = useDisclosure();
@@ -29,13 +29,16 @@ export default function DocumentFileField({ uploader, title, error }) {
           <Touchable aria-label={upload.media.fileName} onPress={openViewer}>
             <MediaThumbnail media={upload.media} style={styles.preview} />
           </Touchable>
+          <AppText variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+            {upload.media.fileName}
+          </AppText>
           <Row wrap gap="sm">
             <Button
               variant="secondary"
               isCompact
               flex={1}
               icon="expand-outline"
-              label={t('vehicleDocuments.view')}
+              label={t('documentFile.view')}
               onPress={openViewer}
             />
             <Button
@@ -43,17 +46,22 @@ export default function DocumentFileField({ uploader, title, error }) {
               isCompact
               flex={1}
               icon="swap-horizontal"
-              label={t('vehicleDocuments.replace')}
+              label={t('documentFile.replace')}
               onPress={sourceSheet.onOpen}
             />
           </Row>
         </Card>
       ) : (
-        <UploadGrid uploader={uploader} kinds={FILE_KINDS} maxCount={1} error={error} />
+        <UploadGrid
+          uploader={uploader}
+          kinds={FILE_KINDS}
+          maxCount={1}
+          error={isSubmitted && !upload && t('documentFile.required')}
+        />
       )}
       <MediaSourceSheet {...sourceSheet} kinds={FILE_KINDS} onPick={replaceFile} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ preview: { height: 200 } });
+const styles = StyleSheet.create({ preview: { height: 170 } });

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
-import { ConfirmSheet, FormField } from '../../../components/ui';
-import { useTranslation } from '../../../i18n';
-import { showToast } from '../../../stores/toastStore';
-import { applyFieldErrors } from '../../../utils/forms';
+import { useTranslation } from '../i18n';
+import { showToast } from '../stores/toastStore';
+import { applyFieldErrors } from '../utils/forms';
+import { ConfirmSheet, FormField } from './ui';
 
 /** A sheet that saves one field through `mutation`. `field` holds the props of its `FormField`. */
 export default function FieldSheet({
@@ -17,7 +17,7 @@ export default function FieldSheet({
   const form = useForm({ defaultValues: { [field.name]: defaultValue } });
 
   function handleSaved() {
-    showToast(successMessage);
+    if (successMessage) showToast(successMessage);
     onClose();
   }
 
@@ -30,7 +30,6 @@ export default function FieldSheet({
 
   return (
     <ConfirmSheet
-      isVisible
       variant="primary"
       confirmLabel={t('common.save')}
       mutation={mutation}

@@ -7,20 +7,20 @@ import { useTranslation } from '../../../../i18n';
 import { spacing } from '../../../../theme/tokens';
 import { CERTIFICATE_ICONS, getCertificateTitle } from '../../../../utils/certificateLabels';
 
-function buildRowProps({ kind, media, fileName, verdict, isUnsent, isLost, isExpired }, t) {
+function buildRowProps({ kind, media, fileName, verdict, isUnsent, isFileDeleted, isExpired }, t) {
   const rowProps = {};
   if (!media) rowProps.icon = CERTIFICATE_ICONS[kind];
   if (isUnsent || verdict === 'rejected') rowProps.subtitle = fileName ?? media.fileName;
   if (isExpired) return rowProps;
   if (isUnsent)
-    rowProps.right = !isLost && <Badge icon="checkmark" label={t('application.ready')} />;
+    rowProps.right = !isFileDeleted && <Badge icon="checkmark" label={t('application.ready')} />;
   if (verdict === 'pending')
     rowProps.right = <Badge tone="warning" label={t('approval.unchecked')} />;
   return rowProps;
 }
 
 /** A document with its verdict and, where it needs one, the reason and the way to replace it. */
-export default function DocumentRow({ slot, isEditable }) {
+export default function DocumentSlotRow({ slot, isEditable }) {
   const { requirement, certificate, index, problem } = slot;
   const { media, verdict, reasonCode, reason, isExpired, isExpiringSoon } = certificate;
   const { t } = useTranslation();
@@ -47,7 +47,9 @@ export default function DocumentRow({ slot, isEditable }) {
       {(isRejected || needsNewFile) && (
         <Column gap="sm" style={styles.actions}>
           {isRejected && <RejectionNotice reasonCode={reasonCode} reason={reason} />}
-          {problem === 'lost' && <Notice tone="warning" message={t('application.uploadLost')} />}
+          {problem === 'fileDeleted' && (
+            <Notice tone="warning" message={t('application.uploadLost')} />
+          )}
           {needsNewFile && (
             <Button
               variant="secondary"

@@ -5,7 +5,7 @@ import { useTranslation } from '../../../i18n';
 import { hasPassedApproval } from '../../../utils/membership';
 
 /** The workshop's section on Profile. Render it only for the role `workshop_member`. */
-export default function WorkshopProfileRows() {
+export default function WorkshopSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useMembership().data;
