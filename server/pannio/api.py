@@ -39,7 +39,10 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws_per_message_deflate": False,
 }
 
+# Routes are matched in order, so dispatch and pings come first.
 ROUTERS = [
+    booking_router,
+    tracking_router,
     core_router,
     accounts_router,
     profiles_router,
@@ -51,10 +54,8 @@ ROUTERS = [
     teams_router,
     workshop_views_router,
     approvals_router,
-    booking_router,
     job_views_router,
     chat_router,
-    tracking_router,
     disputes_router,
     reviews_router,
     payouts_router,

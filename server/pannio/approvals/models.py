@@ -48,7 +48,14 @@ class Application(Entity):
         Index(None, "member_id", unique=True, postgresql_where=text("status = 'pending'")),
         Index(None, "member_id", "submitted_at"),
         Index(None, "submitted_at", "id", postgresql_where=text("status = 'pending'")),
+        Index(None, "kind", "submitted_at", "id", postgresql_where=text("status = 'pending'")),
         Index(None, "search_vector", postgresql_using="gin"),
+        Index(
+            "ix_applications_pending_search",
+            "search_vector",
+            postgresql_using="gin",
+            postgresql_where=text("status = 'pending'"),
+        ),
     )
 
     workshop_id: Mapped[UUID] = mapped_column(ForeignKey("workshops.id"), index=True)

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import any_, func, select
+from sqlalchemy import ColumnElement, any_, func, select
 from sqlalchemy.orm import Session, joinedload
 
 from pannio.approvals.decision_log import find_suspension
@@ -17,6 +17,8 @@ from pannio.media.signing import MediaSigner
 from pannio.workshops.certificate_queries import list_current_certificates, list_member_certificates
 from pannio.workshops.models import MemberStatus, Workshop, WorkshopMember, WorkshopStatus
 
+MAX_SORTED_MATCHES = 500
+
 
 def list_workshop_cases(
     session: Session, status: WorkshopStatus | None, search: str, page: PageParams
@@ -25,15 +27,28 @@ def list_workshop_cases(
     if status:
         statement = statement.where(Workshop.status == status)
     if search:
-        # Searching applications also finds a workshop by a former name or by a mechanic.
-        matching_ids = select(Application.workshop_id).where(build_search_filter(search))
-        # With IN, the planner overestimates a rare prefix and reads every workshop in page order.
-        statement = statement.where(Workshop.id == any_(func.array(matching_ids.scalar_subquery())))
+        statement = statement.where(build_workshop_search_filter(session, search))
     workshops, next_cursor = fetch_page(
         session, statement, Workshop.created_at, page, descending=True
     )
     items = [WorkshopCaseSummary.model_validate(workshop) for workshop in workshops]
     return Page(items=items, next_cursor=next_cursor)
+
+
+def build_workshop_search_filter(session: Session, search: str) -> ColumnElement[bool]:
+    """Search applications, which also finds a workshop by a former name or by a mechanic.
+
+    Few matches are best sorted, and many best found in page order. The planner cannot estimate
+    how many a prefix has, so they are counted up to a limit.
+    """
+    matches = select(Application.workshop_id).where(build_search_filter(search))
+    match_count = session.scalars(
+        select(func.count()).select_from(matches.limit(MAX_SORTED_MATCHES).subquery())
+    ).one()
+    if match_count < MAX_SORTED_MATCHES:
+        return Workshop.id == any_(func.array(matches.scalar_subquery()))
+    own_matches = matches.where(Application.workshop_id == Workshop.id)
+    return own_matches.limit(1).scalar_subquery().is_not(None)
 
 
 def list_member_cases(

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
 from pannio.chat.models import Message
@@ -62,10 +62,15 @@ def build_visibility_filter(access: JobAccess) -> ColumnElement[bool]:
     if access.actor is Actor.REVIEWER:
         return is_booked
     # A driver learns of a notified workshop only when it writes or offers.
-    has_message = exists().where(
-        Message.job_id == access.job.id, Message.workshop_id == Workshop.id
+    # PostgreSQL can answer EXISTS by hashing all of the job's messages. LIMIT reads only one.
+    first_sent_at = (
+        select(Message.sent_at)
+        .where(Message.job_id == access.job.id, Message.workshop_id == Workshop.id)
+        .order_by(Message.sent_at)
+        .limit(1)
+        .scalar_subquery()
     )
-    return or_(is_booked, has_message)
+    return or_(is_booked, first_sent_at.is_not(None))
 
 
 def is_chat_read_only(access: JobAccess, recipient: JobRecipient, now: datetime) -> bool:

@@ -102,4 +102,4 @@ def publish_login_revocation(session: Session, login_ids: Iterable[UUID]) -> Non
 def send_payloads(session: Session, channel: str, payloads: list[str]) -> None:
     if payloads:
         parameters = {"channel": channel, "payloads": PAYLOAD_SEPARATOR.join(payloads)}
-        session.execute(SEND_PAYLOADS, parameters)
+        session.connection().execute(SEND_PAYLOADS, parameters)

@@ -19,21 +19,14 @@ SHARED_COLUMNS = [
     Notification.email_due_at,
 ]
 # One row for each pair of user and job. Arrays keep the statement the same for any number of them.
-INSERT_NOTIFICATIONS = (
-    insert(Notification)
-    .from_select(
-        [Notification.id, Notification.user_id, Notification.job_id, *SHARED_COLUMNS],
-        select(
-            func.gen_random_uuid(),
-            func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
-            func.unnest(bindparam("job_ids", type_=ARRAY(Uuid))).column_valued(),
-            *(
-                bindparam(f"shared_{column.key}", None, type_=column.type)
-                for column in SHARED_COLUMNS
-            ),
-        ),
-    )
-    .execution_options(dml_strategy="raw")
+INSERT_NOTIFICATIONS = insert(Notification).from_select(
+    [Notification.id, Notification.user_id, Notification.job_id, *SHARED_COLUMNS],
+    select(
+        func.gen_random_uuid(),
+        func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+        func.unnest(bindparam("job_ids", type_=ARRAY(Uuid))).column_valued(),
+        *(bindparam(f"shared_{column.key}", None, type_=column.type) for column in SHARED_COLUMNS),
+    ),
 )
 
 
@@ -83,7 +76,7 @@ def notify_about_jobs(
         return
     values = {"kind": kind, "params": {}, "created_at": now, "push_due_at": now, **column_values}
     parameters = {f"shared_{name}": value for name, value in values.items()}
-    session.execute(
+    session.connection().execute(
         INSERT_NOTIFICATIONS, {"user_ids": list(user_ids), "job_ids": list(job_ids), **parameters}
     )
     events = [NotificationEvent(kind=kind, job_id=job_id) for job_id in job_ids]

@@ -46,7 +46,14 @@ class Payment(Entity):
             unique=True,
             postgresql_where=text("status IN ('pending', 'held')"),
         ),
-        Index(None, "workshop_id", "created_at", "id"),
+        # Payout totals and filters read a workshop's whole history, from this index alone.
+        Index(
+            None,
+            "workshop_id",
+            "created_at",
+            "id",
+            postgresql_include=["job_id", "status", "amount_cents", "refunded_cents", "held_at"],
+        ),
         build_deadline_index("timeout_at"),
     )
 

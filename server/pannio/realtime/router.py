@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
@@ -18,10 +19,14 @@ from pannio.realtime.registry import SocketRegistry
 from pannio.realtime.sockets import serve_socket
 
 LISTENER_TIMEOUT_SECONDS = 5
+# An open socket holds about 200 objects, and a full collection stops the process while it visits
+# them all. A threshold above the default makes collections correspondingly rarer.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     runtime: Runtime = app.state.runtime
     registry = app.state.socket_registry = SocketRegistry()
     tasks = [

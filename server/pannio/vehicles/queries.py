@@ -1,11 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from pannio.accounts.queries import lock_user
 from pannio.core.errors import NotFoundError
 from pannio.vehicles.models import Vehicle
+
+SELECT_DEFAULT_VEHICLE = select(Vehicle).where(
+    Vehicle.owner_id == bindparam("owner_id"), Vehicle.is_default
+)
 
 
 def list_owned_vehicles(session: Session, owner_id: UUID) -> list[Vehicle]:
@@ -32,4 +36,4 @@ def lock_owned_vehicle(session: Session, vehicle_id: UUID, owner_id: UUID) -> Ve
 
 
 def find_default_vehicle(session: Session, owner_id: UUID) -> Vehicle | None:
-    return session.scalar(select(Vehicle).where(Vehicle.owner_id == owner_id, Vehicle.is_default))
+    return session.scalar(SELECT_DEFAULT_VEHICLE, {"owner_id": owner_id})

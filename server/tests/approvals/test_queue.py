@@ -1,5 +1,6 @@
 import pytest
 
+from pannio.approvals import workshop_cases
 from tests.support.applications import approve_application, get_case
 from tests.support.client import read_json
 from tests.support.jobs import build_position
@@ -90,6 +91,18 @@ def test_workshop_list_is_filtered(reviewer_client, create_workshop, params):
     page = read_json(reviewer_client.get("/workshop-cases", params=params))
 
     assert list_ids(page) == [client.workshop_id]
+
+
+@pytest.mark.usefixtures("workshop_client")
+def test_workshop_search_with_many_matches_lists_them_all(
+    reviewer_client, create_workshop, monkeypatch
+):
+    monkeypatch.setattr(workshop_cases, "MAX_SORTED_MATCHES", 1)
+    expected_ids = {create_workshop(workshop_name="Reifen Kowalski").workshop_id for _ in range(2)}
+
+    page = read_json(reviewer_client.get("/workshop-cases", params={"search": "reifen"}))
+
+    assert set(list_ids(page)) == expected_ids
 
 
 def test_workshop_list_omits_closed_workshops(reviewer_client, create_workshop):

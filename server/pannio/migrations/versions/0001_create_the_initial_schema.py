@@ -723,6 +723,13 @@ def upgrade() -> None:
         op.f("ix_applications_address_key"), "applications", ["address_key"], unique=False
     )
     op.create_index(
+        op.f("ix_applications_kind_submitted_at_id"),
+        "applications",
+        ["kind", "submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
         op.f("ix_applications_member_id"),
         "applications",
         ["member_id"],
@@ -736,6 +743,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_applications_name_key"), "applications", ["name_key"], unique=False)
+    op.create_index(
+        "ix_applications_pending_search",
+        "applications",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_index(
         op.f("ix_applications_search_vector"),
         "applications",
@@ -1258,6 +1273,7 @@ def upgrade() -> None:
         "payments",
         ["workshop_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["job_id", "status", "amount_cents", "refunded_cents", "held_at"],
     )
     op.create_index(
         "uq_payments_active",
