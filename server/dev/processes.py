@@ -89,6 +89,14 @@ class ChildProcess:
         self.process.wait()
 
 
+class RedisServer(ChildProcess):
+    def __init__(self, directory: Path) -> None:
+        port = find_free_port()
+        self.url = f"redis://{LOOPBACK_HOST}:{port}"
+        command = ["redis-server", "--bind", LOOPBACK_HOST, "--port", str(port), "--save", ""]
+        super().__init__(command, dict(os.environ), directory / "redis.log")
+
+
 class ApiProcess(ChildProcess):
     """Runs `command` with `--port` and waits until it is healthy."""
 

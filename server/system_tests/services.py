@@ -1,4 +1,4 @@
-"""Private Redis and PostgreSQL instances on loopback, which a test may kill and restart."""
+"""A private PostgreSQL instance on loopback, which a test may kill and restart."""
 
 import os
 import shutil
@@ -6,18 +6,10 @@ import subprocess
 import tempfile
 from pathlib import Path
 
-from dev.processes import LOOPBACK_HOST, ChildProcess, find_free_port
+from dev.processes import LOOPBACK_HOST, find_free_port
 
 # PostgreSQL refuses to run as root.
 POSTGRES_SYSTEM_USER = "postgres" if os.geteuid() == 0 else None
-
-
-class RedisServer(ChildProcess):
-    def __init__(self, directory):
-        port = find_free_port()
-        self.url = f"redis://{LOOPBACK_HOST}:{port}"
-        command = ["redis-server", "--bind", LOOPBACK_HOST, "--port", str(port), "--save", ""]
-        super().__init__(command, dict(os.environ), directory / "redis.log")
 
 
 class PostgresServer:

@@ -19,13 +19,14 @@ from dev.processes import (
     SERVER_DIRECTORY,
     ApiProcess,
     ChildProcess,
+    RedisServer,
     build_server_environment,
     wait_until,
 )
 from pannio.core.database import Database
 from pannio.core.migrations import upgrade_database
 from pannio.core.runtime import Runtime
-from system_tests.services import PostgresServer, RedisServer
+from system_tests.services import PostgresServer
 
 PANNIO_COMMAND = [sys.executable, "-m", "pannio"]
 RECONNECT_DELAY_SECONDS = 0.2

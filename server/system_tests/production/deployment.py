@@ -17,10 +17,11 @@ from dev.processes import (
     SERVER_DIRECTORY,
     ApiProcess,
     ChildProcess,
+    RedisServer,
     build_server_environment,
     find_free_port,
 )
-from system_tests.services import PostgresServer, RedisServer
+from system_tests.services import PostgresServer
 
 
 class Mailbox:

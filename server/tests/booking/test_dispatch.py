@@ -9,6 +9,7 @@ from tests.support.jobs import (
     get_offer_status,
     list_request_ids,
 )
+from tests.support.notifications import list_notifications
 
 
 def set_availability(workshop_client, available):
@@ -86,6 +87,20 @@ def test_workshop_that_becomes_available_receives_open_request(driver_client, cr
     set_availability(workshop_client, True)
 
     assert list_request_ids(workshop_client) == [job_id]
+
+
+def test_becoming_available_notifies_of_each_open_request(driver_client, create_workshop):
+    workshop_client = create_workshop(available=False)
+    expected_kinds = {
+        create_job(driver_client): "emergency_requested",
+        create_job(driver_client, **SERVICE_FIELDS): "service_requested",
+        create_job(driver_client, **SERVICE_FIELDS): "service_requested",
+    }
+
+    set_availability(workshop_client, True)
+
+    entries = list_notifications(workshop_client)
+    assert {entry["jobId"]: entry["kind"] for entry in entries} == expected_kinds
 
 
 def test_toggling_availability_notifies_only_once(workshop_client, job_id):
