@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from pannio.accounts.dependencies import CurrentReviewer
 from pannio.core.dependencies import CurrentTime, DatabaseSession
 from pannio.core.pagination import RequestedPage
-from pannio.disputes import service, views
+from pannio.disputes import opening, resolution, statements, views
 from pannio.disputes.models import DisputeStatus
 from pannio.disputes.queries import get_visible_dispute, lock_dispute
 from pannio.disputes.schemas import (
@@ -27,7 +27,7 @@ def open_dispute(
     body: OpenDisputeRequest, access: LockedJob, session: DatabaseSession, now: CurrentTime
 ) -> DisputeDetail:
     access.require_action(Action.OPEN_DISPUTE, now)
-    dispute = service.open_dispute(session, access.job, body, now)
+    dispute = opening.open_dispute(session, access.job, body, now)
     detail = views.build_dispute_detail(session, dispute, access)
     session.commit()
     return detail
@@ -43,7 +43,7 @@ def add_dispute_statement(
     body: StatementRequest, access: LockedJob, session: DatabaseSession, now: CurrentTime
 ) -> DisputeDetail:
     dispute = get_visible_dispute(session, access)
-    service.add_statement(session, dispute, access, body.statement, now)
+    statements.add_statement(session, dispute, access, body.statement, now)
     detail = views.build_dispute_detail(session, dispute, access)
     session.commit()
     return detail
@@ -68,7 +68,7 @@ def resolve_dispute(
     now: CurrentTime,
 ) -> DisputeDetail:
     dispute = lock_dispute(session, dispute_id)
-    service.resolve_dispute(session, dispute, reviewer.id, body, now)
+    resolution.resolve_dispute(session, dispute, reviewer.id, body, now)
     access = get_job_access(session, dispute.job_id, reviewer, now)
     detail = views.build_dispute_detail(session, dispute, access)
     session.commit()

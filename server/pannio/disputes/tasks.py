@@ -1,6 +1,6 @@
 from pannio.core.due_rows import process_due_rows
 from pannio.core.runtime import PeriodicTask, Runtime
-from pannio.disputes.service import escalate_job
+from pannio.disputes.opening import escalate_job
 from pannio.jobs.models import Job
 
 

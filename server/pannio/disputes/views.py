@@ -8,7 +8,7 @@ from pannio.core.pagination import PageParams, fetch_page
 from pannio.disputes.models import Dispute, DisputeStatus
 from pannio.disputes.queries import get_auto_refund_times
 from pannio.disputes.schemas import DisputeDetail, DisputePage, DisputeSummary
-from pannio.disputes.service import get_statement, is_dispute_party
+from pannio.disputes.statements import get_statement, is_dispute_party
 from pannio.jobs.access import JobAccess
 from pannio.jobs.models import Actor, Job
 

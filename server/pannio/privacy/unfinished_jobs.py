@@ -6,8 +6,9 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
-from pannio.disputes.service import escalate_job, refund_disputed_job
-from pannio.jobs.models import STARTED_STATUSES, Job, JobStatus
+from pannio.booking.cancellation import cancel_job
+from pannio.disputes.resolution import refund_disputed_job
+from pannio.jobs.models import STARTED_STATUSES, Actor, Job, JobStatus
 from pannio.jobs.queries import lock_jobs
 from pannio.workshops.models import Workshop
 
@@ -30,6 +31,6 @@ def refund_overdue_job(session: Session, job: Job, user_id: UUID, now: datetime)
     if not is_owner and job.driver_id != user_id:
         return
     if job.status in STARTED_STATUSES:
-        escalate_job(session, job, now)
-    if job.status is JobStatus.DISPUTED:
+        cancel_job(session, job, Actor.SYSTEM, now)
+    elif job.status is JobStatus.DISPUTED:
         refund_disputed_job(session, job, now)

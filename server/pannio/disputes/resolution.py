@@ -1,4 +1,4 @@
-"""Opening, answering and resolving a dispute. Every caller holds the job's row lock."""
+"""Resolving a dispute and settling its payment. Every caller holds the job's row lock."""
 
 from datetime import datetime
 from uuid import UUID
@@ -9,87 +9,18 @@ from pannio.accounts.queries import list_reviewer_ids
 from pannio.booking.fulfilment import settle_completed_job
 from pannio.core.errors import ValidationFailedError
 from pannio.core.events import JobStatusEvent, publish_event
-from pannio.disputes.errors import DisputeAlreadyResolvedError, StatementAlreadySentError
+from pannio.disputes.errors import DisputeAlreadyResolvedError
 from pannio.disputes.models import Dispute, DisputeOutcome, DisputeStatus
 from pannio.disputes.queries import get_job_dispute
-from pannio.disputes.schemas import OpenDisputeRequest, ResolveDisputeRequest
-from pannio.jobs.access import JobAccess
-from pannio.jobs.errors import ActionNotAllowedError
+from pannio.disputes.schemas import ResolveDisputeRequest
 from pannio.jobs.models import Actor, Job
 from pannio.jobs.service import (
     notify_booked_workshop,
     notify_driver,
-    publish_job_event,
     transition_job,
 )
 from pannio.jobs.transitions import Action
-from pannio.notifications.service import notify
 from pannio.payments.service import get_held_payment, settle_payment
-
-STALLED_REASON = "stalled"
-
-
-def open_dispute(session: Session, job: Job, request: OpenDisputeRequest, now: datetime) -> Dispute:
-    dispute = enqueue_dispute(session, job, Actor.DRIVER, request.reason, now)
-    dispute.driver_statement = request.driver_statement
-    notify_booked_workshop(session, job, "dispute_opened", now)
-    return dispute
-
-
-def escalate_job(session: Session, job: Job, now: datetime) -> None:
-    enqueue_dispute(session, job, Actor.SYSTEM, STALLED_REASON, now)
-    notify_driver(session, job, "job_escalated", now)
-    notify_booked_workshop(session, job, "job_escalated", now)
-
-
-def enqueue_dispute(
-    session: Session, job: Job, actor: Actor, reason: str, now: datetime
-) -> Dispute:
-    transition_job(session, job, Action.OPEN_DISPUTE, actor, now)
-    dispute = Dispute(job=job, opened_by=actor, opened_at=now, reason=reason)
-    session.add(dispute)
-    session.flush()
-    notify(session, list_reviewer_ids(session), "dispute_queued", now, job_id=job.id)
-    return dispute
-
-
-def is_dispute_party(access: JobAccess) -> bool:
-    """The owner and the assigned mechanic speak for the workshop."""
-    if access.member is None:
-        return access.actor is Actor.DRIVER
-    return access.member.is_owner or access.job.mechanic_id == access.user.id
-
-
-def get_statement(dispute: Dispute, actor: Actor) -> str | None:
-    return dispute.driver_statement if actor is Actor.DRIVER else dispute.workshop_statement
-
-
-def add_statement(
-    session: Session, dispute: Dispute, access: JobAccess, statement: str, now: datetime
-) -> None:
-    """Store the caller's statement. It is final, so that a reviewer decides what they read."""
-    if not is_dispute_party(access):
-        raise ActionNotAllowedError(
-            f"user_id={access.user.id} is no party to dispute_id={dispute.id}"
-        )
-    previous_statement = get_statement(dispute, access.actor)
-    if previous_statement == statement:
-        return
-    require_open_dispute(dispute)
-    if previous_statement is not None:
-        raise StatementAlreadySentError(
-            f"dispute_id={dispute.id} already has a statement from actor={access.actor}"
-        )
-    if access.actor is Actor.DRIVER:
-        dispute.driver_statement = statement
-        notify_booked_workshop(session, dispute.job, "dispute_answered", now)
-    else:
-        dispute.workshop_statement = statement
-        notify_driver(session, dispute.job, "dispute_answered", now)
-    reviewer_ids = list_reviewer_ids(session)
-    notify(session, reviewer_ids, "dispute_answered", now, job_id=dispute.job_id)
-    publish_job_event(session, dispute.job, now)
-    publish_event(session, reviewer_ids, JobStatusEvent(job_id=dispute.job_id))
 
 
 def resolve_dispute(
