@@ -23,6 +23,7 @@ from pannio.media.queries import get_owned_media
 from pannio.payments.models import Payment
 from pannio.payments.service import get_held_payment, settle_payment
 from pannio.vehicles.models import ServiceRecord
+from pannio.vehicles.queries import try_lock_vehicle_key
 from pannio.workshops.models import WorkshopMember
 
 
@@ -73,7 +74,7 @@ def settle_completed_job(session: Session, job: Job, refund_cents: int, now: dat
     """Release the payment less `refund_cents`, and add the job to the vehicle's history."""
     payment = get_held_payment(session, job.id)
     settle_payment(session, payment, refund_cents, now)
-    if job.vehicle_id is not None:
+    if job.vehicle_id is not None and try_lock_vehicle_key(session, job.vehicle_id):
         marked_done = session.get(JobStatusChange, (job.id, JobStatus.COMPLETED_PENDING))
         session.add(
             ServiceRecord(

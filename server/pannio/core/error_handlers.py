@@ -4,11 +4,13 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from starlette.exceptions import HTTPException
 
 from pannio.core.errors import (
     ApiError,
+    ConflictError,
     NotFoundError,
     PayloadTooLargeError,
     ServiceUnavailableError,
@@ -78,6 +80,14 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
         logger.error("database_unavailable", error_type=type(error.orig).__name__)
         return build_error_response(ServiceUnavailableError("the database is unavailable"))
+
+    @app.exception_handler(IntegrityError)
+    async def handle_integrity_error(_request: Request, error: IntegrityError) -> JSONResponse:
+        # A row can be deleted after the request has read it. Any other violation is a bug.
+        if not isinstance(error.orig, ForeignKeyViolation):
+            raise error
+        logger.warning("referenced_row_missing", constraint=error.orig.diag.constraint_name)
+        return build_error_response(ConflictError("a referenced row was deleted concurrently"))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

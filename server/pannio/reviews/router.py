@@ -4,7 +4,8 @@ from fastapi import APIRouter
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from pannio.accounts.dependencies import CurrentDriver, CurrentUser
+from pannio.accounts.dependencies import CurrentDriver, CurrentLogin, CurrentUser
+from pannio.accounts.logins import lock_signed_in_user
 from pannio.core.dependencies import CurrentTime, DatabaseSession
 from pannio.core.errors import NotFoundError
 from pannio.core.pagination import Page, RequestedPage, fetch_page
@@ -26,11 +27,13 @@ router = APIRouter(tags=["reviews"])
 @router.post("/jobs/{job_id}/review", status_code=201)
 def create_review(
     body: ReviewRequest,
-    access: VisibleJob,
     _driver: CurrentDriver,
+    login: CurrentLogin,
+    access: VisibleJob,
     session: DatabaseSession,
     now: CurrentTime,
 ) -> ReviewResponse:
+    lock_signed_in_user(session, login)
     review = service.create_review(session, access.job, body, now)
     session.commit()
     return build_review_response(review)

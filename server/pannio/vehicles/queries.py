@@ -35,5 +35,18 @@ def lock_owned_vehicle(session: Session, vehicle_id: UUID, owner_id: UUID) -> Ve
     return get_owned_vehicle(session, vehicle_id, owner_id)
 
 
+def try_lock_vehicle_key(session: Session, vehicle_id: UUID) -> bool:
+    """Keep the vehicle from being deleted, or return False if its deletion has begun.
+
+    A deletion waits for the vehicle's jobs, so waiting with a job's lock would deadlock.
+    """
+    statement = (
+        select(Vehicle.id)
+        .where(Vehicle.id == vehicle_id)
+        .with_for_update(read=True, key_share=True, skip_locked=True)
+    )
+    return session.scalar(statement) is not None
+
+
 def find_default_vehicle(session: Session, owner_id: UUID) -> Vehicle | None:
     return session.scalar(SELECT_DEFAULT_VEHICLE, {"owner_id": owner_id})

@@ -2,7 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from pannio.accounts.dependencies import CurrentDriver
+from pannio.accounts.dependencies import CurrentDriver, CurrentLogin
+from pannio.accounts.logins import lock_signed_in_user
 from pannio.core.dependencies import CurrentTime, DatabaseSession
 from pannio.core.pagination import Page
 from pannio.vehicles import service
@@ -22,8 +23,13 @@ def list_vehicles(driver: CurrentDriver, session: DatabaseSession) -> Page[Vehic
 
 @router.post("/vehicles", status_code=201)
 def create_vehicle(
-    body: VehicleRequest, driver: CurrentDriver, session: DatabaseSession, now: CurrentTime
+    body: VehicleRequest,
+    driver: CurrentDriver,
+    login: CurrentLogin,
+    session: DatabaseSession,
+    now: CurrentTime,
 ) -> VehicleResponse:
+    lock_signed_in_user(session, login)
     vehicle = service.create_vehicle(session, driver.id, body, now)
     session.commit()
     return VehicleResponse.model_validate(vehicle)
