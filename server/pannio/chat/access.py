@@ -12,6 +12,7 @@ from pannio.core.errors import NotFoundError
 from pannio.jobs.access import JobAccess
 from pannio.jobs.models import Actor, Job, JobRecipient
 from pannio.workshops.models import Workshop
+from pannio.workshops.visibility import build_approved_filter
 
 
 @dataclass(frozen=True)
@@ -31,9 +32,10 @@ class Chat:
 def list_visible_chats(
     session: Session, access: JobAccess, now: datetime, *filters: ColumnElement[bool]
 ) -> list[Chat]:
+    is_competing = JobRecipient.is_open & build_approved_filter(Workshop, now)
     statement = (
-        select(Workshop, JobRecipient)
-        .join(JobRecipient)
+        select(Workshop, is_competing)
+        .join_from(Workshop, JobRecipient)
         .where(JobRecipient.job_id == access.job.id, build_visibility_filter(access), *filters)
     )
     return [
@@ -42,9 +44,9 @@ def list_visible_chats(
             workshop=workshop,
             viewer=access.actor,
             viewer_id=access.user.id,
-            is_read_only=is_chat_read_only(access, recipient, now),
+            is_read_only=is_chat_read_only(access, workshop, can_still_win, now),
         )
-        for workshop, recipient in session.execute(statement)
+        for workshop, can_still_win in session.execute(statement)
     ]
 
 
@@ -73,9 +75,11 @@ def build_visibility_filter(access: JobAccess) -> ColumnElement[bool]:
     return or_(is_booked, first_sent_at.is_not(None))
 
 
-def is_chat_read_only(access: JobAccess, recipient: JobRecipient, now: datetime) -> bool:
+def is_chat_read_only(
+    access: JobAccess, workshop: Workshop, can_still_win: bool, now: datetime
+) -> bool:
     job = access.job
     has_expired = job.expires_at is not None and job.expires_at <= now
     if access.actor is Actor.REVIEWER or job.ended_at or has_expired:
         return True
-    return not recipient.is_open and recipient.workshop_id != job.workshop_id
+    return not can_still_win and workshop.id != job.workshop_id

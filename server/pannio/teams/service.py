@@ -4,13 +4,14 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from pannio.approvals.withdrawal import withdraw_pending_applications
+from pannio.booking.errors import DeletionPendingError
 from pannio.core.errors import NotFoundError
 from pannio.jobs.dispatch import dispatch_open_requests
 from pannio.jobs.queries import has_unfinished_assignment
 from pannio.notifications.service import notify
 from pannio.teams.errors import MechanicAssignedError
 from pannio.teams.schemas import WorkshopSettingsRequest
-from pannio.workshops.models import MemberStatus, Workshop, WorkshopMember
+from pannio.workshops.models import MemberStatus, Workshop, WorkshopMember, WorkshopStatus
 from pannio.workshops.queries import lock_workshop
 
 
@@ -18,6 +19,8 @@ def update_workshop_settings(
     session: Session, workshop_id: UUID, request: WorkshopSettingsRequest, now: datetime
 ) -> Workshop:
     workshop = lock_workshop(session, workshop_id)
+    if workshop.status is WorkshopStatus.CLOSED:
+        raise DeletionPendingError(f"the owner of workshop_id={workshop_id} has requested deletion")
     if request.description is not None:
         workshop.description = request.description
     if "phone" in request.model_fields_set:
