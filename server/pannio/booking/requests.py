@@ -41,6 +41,8 @@ from pannio.offers.service import close_offer
 
 INITIAL_RADII_KM = {JobType.EMERGENCY: 15, JobType.SERVICE: 25}
 REQUEST_RATE_LIMIT = RateLimit("create_request", max_hits=30, window=timedelta(hours=1))
+# Each new position notifies further workshops, as a new request does.
+POSITION_RATE_LIMIT = RateLimit("correct_position", max_hits=30, window=timedelta(hours=1))
 
 # Ids only, because there is usually no match and describing every column is not free.
 LOCK_EXISTING_JOB_IDS = build_lock_statement(
@@ -155,6 +157,7 @@ def update_request(session: Session, job: Job, request: UpdateJobRequest, now: d
 
 
 def correct_position(session: Session, job: Job, lat: float, lng: float, now: datetime) -> None:
+    enforce_rate_limit(session, POSITION_RATE_LIMIT, job.driver_id, now)
     job.lat, job.lng, job.is_position_approximate = lat, lng, False
     unreachable_workshop_ids = close_unreachable_recipients(session, job)
     for offer in list_open_offers(session, job.id):

@@ -22,17 +22,20 @@ from pannio.media.queries import get_owned_media
 from pannio.media.schemas import MediaResponse
 from pannio.media.service import store_media
 from pannio.media.signing import SIGNED_URL_TTL, RequestMediaSigner
+from pannio.media.videos import MAX_VIDEO_BYTES
 from pannio.providers.storage import Storage
 
 UPLOAD_RATE_LIMIT = RateLimit("upload", max_hits=120, window=timedelta(minutes=10))
 MAX_CONCURRENT_CONVERSIONS = 2
+MAX_UNIX_TIME_SECONDS = 10**11
 DOWNLOAD_HEADERS = {
     "Cache-Control": f"private, max-age={SIGNED_URL_TTL.seconds}",
     "Content-Security-Policy": "sandbox",
     "X-Content-Type-Options": "nosniff",
 }
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
-UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": BINARY_SCHEMA}}
+FILE_SCHEMA = {**BINARY_SCHEMA, "maxLength": MAX_VIDEO_BYTES}
+UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": FILE_SCHEMA}}
 UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
 
 router = APIRouter(tags=["media"])
@@ -93,7 +96,7 @@ def get_own_media(
 def download_media(
     media_id: UUID,
     variant: Annotated[str, Path(max_length=20)],
-    expires: int,
+    expires: Annotated[int, Query(ge=0, le=MAX_UNIX_TIME_SECONDS)],
     signature: Annotated[str, Query(max_length=100)],
     runtime: AppRuntime,
     signer: RequestMediaSigner,

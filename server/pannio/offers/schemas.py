@@ -15,7 +15,7 @@ MAX_ETA_MINUTES = 240
 class OfferRequest(ApiModel):
     parts_cents: Cents
     labour_cents: Cents
-    eta_min: int | None = Field(default=None, ge=1, le=MAX_ETA_MINUTES)
+    eta_min: int | None = Field(default=None, strict=True, ge=1, le=MAX_ETA_MINUTES)
     slot_start: Timestamp | None = None
     note: SingleLineText = Field(default="", max_length=120)
 

@@ -11,6 +11,7 @@ from pannio.media.schemas import MediaResponse
 from pannio.vehicles.models import DocumentKind
 
 MIN_YEAR = 1950
+MAX_YEAR = 2100
 MAX_MILEAGE_KM = 5_000_000
 PLATE_SEPARATOR_PATTERN = re.compile(r"[\s\-\u2010-\u2015:.·]+")
 # Visitors break down too, so the pattern admits the plates of any European country.
@@ -33,7 +34,7 @@ MileageKm = Annotated[int, Field(strict=True, ge=0, le=MAX_MILEAGE_KM)]
 class VehicleRequest(ApiModel):
     make: SingleLineText = Field(min_length=1, max_length=40)
     model: SingleLineText = Field(min_length=1, max_length=40)
-    year: int = Field(ge=MIN_YEAR, description="At most next year.")
+    year: int = Field(ge=MIN_YEAR, le=MAX_YEAR, description="At most next year.")
     plate: Plate
     mileage_km: MileageKm
     is_default: bool = False
