@@ -38,7 +38,7 @@ class SimulatedWorkshop:
     def __init__(self, api: ApiClient) -> None:
         self._api = api
 
-    def handle_open_work(self) -> None:
+    def process_open_jobs(self) -> None:
         requests = self._api.get("/requests")["items"]
         jobs = self._api.get("/jobs", group="active")["items"]
         for summary in [*requests, *jobs]:
@@ -126,7 +126,7 @@ def run_simulation(settings: Settings) -> None:
         time.sleep(POLL_INTERVAL_SECONDS)
         for workshop in workshops:
             try:
-                workshop.handle_open_work()
+                workshop.process_open_jobs()
             except TransportError:
                 # The API is still starting.
                 break

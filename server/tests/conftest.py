@@ -4,7 +4,6 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine
 
-from dev.accounts import AccountOptions, create_account
 from dev.database import (
     create_temporary_database,
     delete_all_rows,
@@ -13,15 +12,23 @@ from dev.environment import build_dev_settings
 from dev.fakes.mail import FakeMailer
 from dev.fakes.payments import FakePaymentService
 from dev.fakes.push import FakePushSender
+from pannio.accounts.passwords import password_context
 from pannio.api import create_unconfigured_app
 from pannio.core.database import Database, parse_database_url
 from pannio.core.runtime import Providers, Runtime
 from pannio.periodic_tasks import run_all_tasks
 from pannio.providers.storage import DiskStorage
-from tests.support.client import AccountClient
+from tests.support.client import create_account_client
 from tests.support.clock import ManualClock
 from tests.support.jobs import create_job, create_offer
 from tests.support.ledger import get_reconciled_balances
+from tests.support.operations.requests import SampleRequest
+from tests.support.operations.scenario import Scenario
+
+
+@pytest.fixture(scope="session", autouse=True)
+def fast_password_hashing():
+    password_context.update(bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session")
@@ -102,6 +109,15 @@ def run_periodic_tasks(runtime):
 
 
 @pytest.fixture
+def run_worker_after(clock, run_periodic_tasks):
+    def advance_and_run_tasks(**duration):
+        clock.advance_time(**duration)
+        run_periodic_tasks()
+
+    return advance_and_run_tasks
+
+
+@pytest.fixture
 def reconcile_ledgers(runtime, run_periodic_tasks):
     """Return a function that runs the worker and returns the balances that both ledgers show."""
 
@@ -115,11 +131,7 @@ def reconcile_ledgers(runtime, run_periodic_tasks):
 @pytest.fixture
 def create_client(anonymous_client, runtime):
     """Return a factory of signed-in clients. Its keywords are the fields of `AccountOptions`."""
-
-    def create_account_client(**options):
-        return AccountClient(anonymous_client, create_account(runtime, AccountOptions(**options)))
-
-    return create_account_client
+    return partial(create_account_client, anonymous_client, runtime)
 
 
 @pytest.fixture
@@ -143,6 +155,16 @@ def workshop_client(create_workshop):
 
 
 @pytest.fixture
+def create_employee(create_workshop, workshop_client):
+    return partial(create_workshop, workshop_id=workshop_client.workshop_id, name="Piotr Nowak")
+
+
+@pytest.fixture
+def employee_client(create_employee):
+    return create_employee()
+
+
+@pytest.fixture
 def reviewer_client(create_client):
     return create_client(role="reviewer")
 
@@ -156,3 +178,25 @@ def job_id(driver_client, workshop_client):
 @pytest.fixture
 def open_offer(workshop_client, job_id):
     return create_offer(workshop_client, job_id)
+
+
+@pytest.fixture(scope="module")
+def prepare_request(app, engine, database_url, tmp_path_factory):
+    """Return a factory that takes an operation id and returns its `SampleRequest`.
+
+    A module's tests share one scenario, so none of them may use `runtime`, which deletes all rows.
+    """
+    delete_all_rows(engine)
+    settings = build_dev_settings(database_url)
+    mailer = FakeMailer(engine)
+    storage = DiskStorage(tmp_path_factory.mktemp("media"))
+    providers = Providers(ManualClock(), mailer, storage, FakePaymentService(engine), None)
+    # The sockets' background tasks get their own pool, so they never join a request's transaction.
+    background_database, database = Database(database_url, 1), Database(database_url, 1)
+    app.state.runtime = Runtime(settings, providers, background_database)
+    with TestClient(app) as client:
+        app.state.runtime = Runtime(settings, providers, database)
+        scenario = Scenario(partial(create_account_client, client, app.state.runtime), mailer)
+        yield partial(SampleRequest, client, database, scenario)
+    background_database.engine.dispose()
+    database.engine.dispose()

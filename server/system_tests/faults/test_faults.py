@@ -2,10 +2,16 @@ import json
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from fastapi import status
+from websockets import ConnectionClosed
 
 from dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
+from pannio.accounts.passwords import PASSWORD_RATE_LIMIT
+from pannio.api import UVICORN_OPTIONS
+from pannio.realtime.registry import CloseCode
 from system_tests.faults.cluster import JobObserver, run_cluster
 from system_tests.faults.workload import JobRun
+from tests.support.accounts import build_bearer_header
 from tests.support.jobs import BERLIN
 from tests.support.ledger import Balance, get_provider_balances, get_reconciled_balances
 
@@ -53,6 +59,39 @@ def finished_runs(cluster, workshop, observer):
         for future in futures:
             future.result()
     return runs
+
+
+def wait_for_close_code(socket):
+    with pytest.raises(ConnectionClosed) as error_info:
+        socket.recv(timeout=WAIT_TIMEOUT_SECONDS)
+    return error_info.value.rcvd.code
+
+
+def test_logout_closes_socket_on_other_process(cluster):
+    driver = cluster.create_account("driver")
+
+    with cluster.connect_socket(driver) as socket:
+        headers = build_bearer_header(driver.token)
+        cluster.client.post(f"{cluster.apis[1].url}/auth/logout", headers=headers)
+
+        assert wait_for_close_code(socket) == CloseCode.LOGIN_ENDED
+
+
+def test_processes_share_rate_limit(cluster):
+    body = {"email": cluster.create_account("driver").email, "password": "incorrect"}
+    for _ in range(PASSWORD_RATE_LIMIT.max_hits):
+        cluster.client.post(f"{cluster.apis[0].url}/auth/login", json=body)
+
+    response = cluster.client.post(f"{cluster.apis[1].url}/auth/login", json=body)
+
+    assert response.status_code == 429
+
+
+def test_oversized_frame_closes_socket(cluster):
+    with cluster.connect_socket(cluster.create_account("driver")) as socket:
+        socket.send("x" * (UVICORN_OPTIONS["ws_max_size"] + 1))
+
+        assert wait_for_close_code(socket) == status.WS_1009_MESSAGE_TOO_BIG
 
 
 def test_no_acknowledged_write_is_lost(finished_runs):

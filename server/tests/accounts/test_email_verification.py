@@ -1,4 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
@@ -6,6 +6,7 @@ from pannio.accounts.email_verification import MAX_ATTEMPTS_PER_CODE
 from pannio.accounts.schemas import normalise_code
 from tests.support.accounts import request_code, submit_code
 from tests.support.client import read_json
+from tests.support.concurrency import run_concurrently
 
 EMAIL = "ewa@example.com"
 DETAILS = {"name": "Ewa Nowak", "role": "workshop_member", "language": "pl"}
@@ -81,8 +82,7 @@ def test_letters_that_resemble_digits_are_read_as_digits():
 
 
 def test_concurrent_submissions_redeem_code_once(anonymous_client, code):
-    with ThreadPoolExecutor(4) as executor:
-        responses = executor.map(lambda _: submit_sign_up(anonymous_client, code), range(4))
+    responses = run_concurrently(*[partial(submit_sign_up, anonymous_client, code)] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 401, 401, 401]
 

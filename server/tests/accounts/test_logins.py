@@ -56,11 +56,10 @@ def test_login_expires_by_role(create_client, clock, role, elapsed_hours, expect
 
 
 @pytest.mark.parametrize("model", [Login, EmailCode])
-def test_worker_deletes_expired_rows(reviewer_client, clock, run_periodic_tasks, engine, model):
+def test_worker_deletes_expired_rows(reviewer_client, engine, model, run_worker_after):
     request_email_link(reviewer_client, reviewer_client.email).raise_for_status()
-    clock.advance_time(hours=12)
 
-    run_periodic_tasks()
+    run_worker_after(hours=12)
 
     with engine.connect() as connection:
         assert connection.scalar(select(func.count()).select_from(model)) == 0

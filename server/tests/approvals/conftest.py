@@ -22,11 +22,6 @@ def expiring_client(create_workshop):
 
 
 @pytest.fixture
-def create_employee(create_workshop, workshop_client):
-    return partial(create_workshop, workshop_id=workshop_client.workshop_id, name="Emre Yılmaz")
-
-
-@pytest.fixture
 def create_reviewer(create_client):
     """A reviewer's login lasts 12 hours, so a test that advances the clock needs a new one."""
     return partial(create_client, role="reviewer")

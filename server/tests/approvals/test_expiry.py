@@ -17,17 +17,8 @@ from tests.support.notifications import list_notification_kinds, list_notificati
 
 
 @pytest.fixture
-def advance_days(clock, run_periodic_tasks):
-    def advance_and_run_tasks(day_count):
-        clock.advance_time(days=day_count)
-        run_periodic_tasks()
-
-    return advance_and_run_tasks
-
-
-@pytest.fixture
-def expired_client(expiring_client, advance_days):
-    advance_days(49)
+def expired_client(expiring_client, run_worker_after):
+    run_worker_after(days=49)
     return expiring_client
 
 
@@ -58,36 +49,38 @@ def test_only_required_certificates_limit_the_approval(
     assert get_approval(workshop_client)["approvalExpiresAt"].startswith(expected_day)
 
 
-def test_reminders_arrive_30_and_7_days_before_the_expiry(expiring_client, advance_days):
+def test_reminders_arrive_30_and_7_days_before_the_expiry(expiring_client, run_worker_after):
     reminder_counts = {}
-    days_left = 48
+    remaining_day_count = 48
     for day_count in [17, 1, 22, 1, 7]:
-        advance_days(day_count)
-        days_left -= day_count
-        reminder_counts[days_left] = len(list_notifications(expiring_client))
+        run_worker_after(days=day_count)
+        remaining_day_count -= day_count
+        reminder_counts[remaining_day_count] = len(list_notifications(expiring_client))
 
     assert reminder_counts == {31: 0, 30: 1, 8: 1, 7: 2, 0: 2}
 
 
-def test_late_worker_sends_one_reminder(expiring_client, advance_days):
-    advance_days(45)
+def test_late_worker_sends_one_reminder(expiring_client, run_worker_after):
+    run_worker_after(days=45)
 
     [reminder] = list_notifications(expiring_client)
     assert reminder["body"].startswith("Liability insurance: valid until 1 Mar 2027.")
 
 
-def test_no_reminder_is_sent_while_the_renewal_is_pending(expiring_client, advance_days):
+def test_no_reminder_is_sent_while_the_renewal_is_pending(expiring_client, run_worker_after):
     create_renewal(expiring_client)
 
-    advance_days(18)
+    run_worker_after(days=18)
 
     assert list_notifications(expiring_client) == []
 
 
-def test_approved_renewal_prevents_the_suspension(expiring_client, reviewer_client, advance_days):
+def test_approved_renewal_prevents_the_suspension(
+    expiring_client, reviewer_client, run_worker_after
+):
     approve_application(reviewer_client, create_renewal(expiring_client))
 
-    advance_days(49)
+    run_worker_after(days=49)
 
     assert get_approval(expiring_client)["suspension"] is None
 
@@ -105,10 +98,10 @@ def test_expiry_is_announced_once(expired_client, run_periodic_tasks):
     assert list_notification_kinds(expired_client) == ["workshop_approval_expired"]
 
 
-def test_expiry_suspends_only_the_employee(create_employee, create_reviewer, advance_days):
+def test_expiry_suspends_only_the_employee(create_employee, create_reviewer, run_worker_after):
     employee = create_employee(certificate_expires_on=EXPIRY_DATE)
 
-    advance_days(49)
+    run_worker_after(days=49)
 
     workshop = get_workshop_case(create_reviewer(), employee.workshop_id)
     assert (workshop["status"], workshop["employees"][0]["status"]) == ("approved", "suspended")
@@ -129,7 +122,7 @@ def test_approved_renewal_allows_reinstatement(expired_client, create_reviewer):
     assert workshop["status"] == "approved"
 
 
-def test_late_worker_does_not_spare_a_late_renewal_the_suspension(
+def test_late_renewal_suspends_even_if_the_worker_has_not_run(
     expiring_client, create_reviewer, clock
 ):
     clock.advance_time(days=49)

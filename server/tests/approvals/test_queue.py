@@ -109,8 +109,3 @@ def test_workshop_list_omits_closed_workshops(reviewer_client, create_workshop):
     create_workshop(status="closed")
 
     assert read_json(reviewer_client.get("/workshop-cases"))["items"] == []
-
-
-@pytest.mark.parametrize("path", ["/applications", "/workshop-cases"])
-def test_lists_are_for_reviewers(workshop_client, path):
-    assert workshop_client.get(path).status_code == 403

@@ -1,5 +1,6 @@
 import pytest
 
+from pannio.approvals.submission import SUBMISSION_RATE_LIMIT
 from tests.support.applications import (
     BASIC_KINDS,
     build_certificates,
@@ -10,6 +11,7 @@ from tests.support.applications import (
 )
 from tests.support.client import read_json
 from tests.support.notifications import list_notifications
+from tests.support.rate_limits import exhaust_rate_limit, get_retry_after_seconds
 
 
 def list_required_kinds(client, **params):
@@ -107,12 +109,6 @@ def test_invalid_certificate_field_is_named(applicant_client, overrides, expecte
     assert submit_application(applicant_client, certificates).json()["fields"] == expected_fields
 
 
-def test_upload_of_another_user_is_refused(applicant_client, workshop_client):
-    response = submit_application(applicant_client, build_certificates(workshop_client))
-
-    assert response.status_code == 404
-
-
 def test_second_application_is_refused_while_one_is_pending(pending_client):
     assert resubmit_application(pending_client).json()["code"] == "application_pending"
 
@@ -121,5 +117,7 @@ def test_approved_workshop_cannot_submit_an_initial_application(workshop_client)
     assert submit_application(workshop_client).json()["code"] == "application_not_allowed"
 
 
-def test_driver_cannot_apply(driver_client):
-    assert submit_application(driver_client).status_code == 403
+def test_applications_are_rate_limited(runtime, applicant_client):
+    exhaust_rate_limit(runtime, SUBMISSION_RATE_LIMIT, applicant_client.user_id)
+
+    assert get_retry_after_seconds(submit_application(applicant_client)) == 86_400

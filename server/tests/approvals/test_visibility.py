@@ -8,12 +8,12 @@ from tests.support.applications import approve_application, create_application
 from tests.support.client import read_json
 from tests.support.clock import START_TIME
 from tests.support.jobs import (
-    BERLIN,
     accept_offer,
     create_booked_job,
     create_job,
     create_offer,
     get_job,
+    list_map_workshop_ids,
     submit_offer,
 )
 from tests.support.notifications import list_notifications
@@ -47,12 +47,6 @@ def revoke_approval(request, engine, workshop_client):
 @pytest.fixture(params=UNAPPROVED_EMPLOYEE_OPTIONS, ids=list(UNAPPROVED_VALUES))
 def unapproved_employee(request, create_employee):
     return create_employee(**request.param)
-
-
-def list_map_workshop_ids(driver_client):
-    return [
-        item["id"] for item in read_json(driver_client.get("/workshops", params=BERLIN))["items"]
-    ]
 
 
 def test_approval_puts_the_workshop_on_the_map(applicant_client, reviewer_client, driver_client):

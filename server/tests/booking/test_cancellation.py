@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.client import read_json
 from tests.support.jobs import (
+    cancel_job,
     create_booked_job,
     create_job,
     create_job_with_status,
@@ -10,10 +11,6 @@ from tests.support.jobs import (
     list_request_ids,
 )
 from tests.support.ledger import Balance
-
-
-def cancel_job(client, job_id, reason=""):
-    return client.post(f"/jobs/{job_id}/cancel", json={"reason": reason})
 
 
 def repeat_job(driver_client, job_id):
@@ -59,10 +56,9 @@ def test_workshop_cancellation_needs_a_reason(driver_client, workshop_client):
     assert cancel_job(workshop_client, job_id, " ").json()["fields"] == {"reason": "required"}
 
 
-def test_repeated_request_keeps_its_description(driver_client, clock, run_periodic_tasks):
+def test_repeated_request_keeps_its_description(driver_client, run_worker_after):
     job_id = create_job(driver_client, description="It only clicks.")
-    clock.advance_time(minutes=60)
-    run_periodic_tasks()
+    run_worker_after(minutes=60)
 
     new_job_id = read_json(repeat_job(driver_client, job_id))["id"]
 

@@ -25,10 +25,9 @@ def test_request_expires_after_60_minutes(driver_client, job_id, clock, minutes,
     assert get_job(driver_client, job_id)["status"] == expected_status
 
 
-def test_expiry_notifies_driver(driver_client, job_id, clock, run_periodic_tasks):
-    clock.advance_time(minutes=60)
+def test_expiry_notifies_driver(driver_client, job_id, run_worker_after):
 
-    run_periodic_tasks()
+    run_worker_after(minutes=60)
 
     assert list_notification_kinds(driver_client) == ["request_expired"]
 
@@ -41,13 +40,12 @@ def test_expired_request_refuses_offer_before_worker_runs(workshop_client, job_i
 
 @pytest.mark.parametrize(("hours", "expected_status"), [(47, "requested"), (48, "expired")])
 def test_service_request_lasts_as_long_as_its_open_offer(
-    driver_client, workshop_client, clock, run_periodic_tasks, hours, expected_status
+    driver_client, workshop_client, hours, expected_status, run_worker_after
 ):
     job_id = create_job(driver_client, **SERVICE_FIELDS)
     create_offer(workshop_client, job_id, slot_start=SLOT_START)
-    clock.advance_time(hours=hours)
 
-    run_periodic_tasks()
+    run_worker_after(hours=hours)
 
     assert get_job(driver_client, job_id)["status"] == expected_status
 
@@ -92,12 +90,9 @@ def test_reminder_arrives_once_on_the_day_before(
     assert kinds.count("appointment_reminder") == 1
 
 
-def test_driver_is_told_when_nobody_set_off(
-    driver_client, workshop_client, clock, run_periodic_tasks
-):
+def test_driver_is_told_when_nobody_set_off(driver_client, workshop_client, run_worker_after):
     create_booked_job(driver_client, workshop_client)
-    clock.advance_time(minutes=15)
 
-    run_periodic_tasks()
+    run_worker_after(minutes=15)
 
     assert "mechanic_overdue" in list_notification_kinds(driver_client)

@@ -112,12 +112,11 @@ def test_toggling_availability_notifies_only_once(workshop_client, job_id):
 
 
 def test_redispatch_reaches_workshop_that_first_dispatch_missed(
-    job_id, create_workshop, clock, run_periodic_tasks
+    job_id, create_workshop, run_worker_after
 ):
     late_workshop_client = create_workshop()
-    clock.advance_time(seconds=3)
 
-    run_periodic_tasks()
+    run_worker_after(seconds=3)
 
     assert list_request_ids(late_workshop_client) == [job_id]
 

@@ -1,30 +1,23 @@
 from datetime import timedelta
 
-import pytest
-
 from tests.support.client import read_json
 from tests.support.clock import START_TIME
 from tests.support.jobs import create_booked_job, create_job_with_status, get_job
 from tests.support.ledger import Balance
 
 
-@pytest.fixture
-def mechanic_client(workshop_client, create_workshop):
-    return create_workshop(workshop_id=workshop_client.workshop_id, name="Emre Aydın")
-
-
-def test_mechanic_who_starts_driving_is_assigned(driver_client, workshop_client, mechanic_client):
+def test_mechanic_who_starts_driving_is_assigned(driver_client, workshop_client, employee_client):
     job_id = create_booked_job(driver_client, workshop_client)
 
-    mechanic_client.post(f"/jobs/{job_id}/start-driving")
+    employee_client.post(f"/jobs/{job_id}/start-driving")
 
-    assert get_job(driver_client, job_id)["mechanicName"] == "Emre Aydın"
+    assert get_job(driver_client, job_id)["mechanicName"] == "Piotr Nowak"
 
 
-def test_colleague_cannot_act_on_assigned_job(driver_client, workshop_client, mechanic_client):
+def test_colleague_cannot_act_on_assigned_job(driver_client, workshop_client, employee_client):
     job_id = create_job_with_status(driver_client, workshop_client, "en_route")
 
-    response = mechanic_client.post(f"/jobs/{job_id}/start-work")
+    response = employee_client.post(f"/jobs/{job_id}/start-work")
 
     assert response.json()["code"] == "action_not_allowed"
 

@@ -32,6 +32,7 @@ def test_total_is_parts_plus_labour(workshop_client, job_id):
         ({"partsCents": -1}, {"partsCents": "too_small"}),
         ({"partsCents": 49.9}, {"partsCents": "invalid"}),
         ({"partsCents": 5_000_000}, {"labourCents": "too_large"}),
+        ({"etaMin": True}, {"etaMin": "invalid"}),
         ({"etaMin": None}, {"etaMin": "required"}),
     ],
 )

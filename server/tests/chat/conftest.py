@@ -15,7 +15,7 @@ def job_id(driver_client, workshop_client, competitor_client):
 
 
 @pytest.fixture
-def path(job_id, workshop_client):
+def chat_path(job_id, workshop_client):
     return build_messages_path(job_id, workshop_client)
 
 

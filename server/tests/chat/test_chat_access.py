@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.applications import suspend_workshop
 from tests.support.chat import (
     create_message,
     list_chats,
@@ -24,28 +25,24 @@ def dispute(driver_client, workshop_client, job_id, booking):
     read_json(open_dispute(driver_client, job_id))
 
 
-def get_refusal_code(client, path):
-    return send_message(client, path).json()["code"]
+def get_refusal_code(client, chat_path):
+    return send_message(client, chat_path).json()["code"]
 
 
-def test_driver_cannot_write_to_a_workshop_that_has_not_responded(driver_client, path):
-    assert get_refusal_code(driver_client, path) == "not_found"
+def test_driver_cannot_write_to_a_workshop_that_has_not_responded(driver_client, chat_path):
+    assert get_refusal_code(driver_client, chat_path) == "not_found"
 
 
-def test_driver_can_answer_a_question_before_any_offer(driver_client, workshop_client, path):
-    create_message(workshop_client, path)
+def test_driver_can_answer_a_question_before_any_offer(driver_client, workshop_client, chat_path):
+    create_message(workshop_client, chat_path)
 
-    assert send_message(driver_client, path).status_code == 201
-
-
-def test_other_driver_cannot_read_the_chat(create_driver, path, booking):
-    assert create_driver().get(path).status_code == 404
+    assert send_message(driver_client, chat_path).status_code == 201
 
 
-def test_unapproved_mechanic_cannot_read_the_chat(create_workshop, workshop_client, path):
-    mechanic_client = create_workshop(workshop_id=workshop_client.workshop_id, status="pending")
+def test_unapproved_mechanic_cannot_read_the_chat(chat_path, create_employee):
+    mechanic_client = create_employee(status="pending")
 
-    assert mechanic_client.get(path).status_code == 404
+    assert mechanic_client.get(chat_path).status_code == 404
 
 
 def test_booking_closes_only_the_losing_chats(
@@ -67,47 +64,61 @@ def test_driver_cannot_write_to_a_losing_workshop(driver_client, competitor_path
     assert get_refusal_code(driver_client, competitor_path) == "chat_read_only"
 
 
+def test_driver_cannot_write_to_a_suspended_workshop(
+    driver_client, workshop_client, reviewer_client, chat_path, open_offer
+):
+    read_json(suspend_workshop(reviewer_client, workshop_client.workshop_id))
+
+    assert get_refusal_code(driver_client, chat_path) == "chat_read_only"
+
+
+def test_chat_of_a_started_job_survives_a_suspension(
+    workshop_client, reviewer_client, chat_path, dispute
+):
+    read_json(suspend_workshop(reviewer_client, workshop_client.workshop_id))
+
+    assert send_message(workshop_client, chat_path).status_code == 201
+
+
 def test_losing_workshop_can_read_its_own_chat(competitor_client, competitor_path, booking):
     assert len(list_messages(competitor_client, competitor_path)) == 1
 
 
-def test_chat_of_an_ended_job_is_read_only(driver_client, job_id, path, booking):
+def test_chat_of_an_ended_job_is_read_only(driver_client, job_id, chat_path, booking):
     read_json(driver_client.post(f"/jobs/{job_id}/cancel", json={}))
 
-    assert get_refusal_code(driver_client, path) == "chat_read_only"
+    assert get_refusal_code(driver_client, chat_path) == "chat_read_only"
 
 
-def test_chat_closes_at_the_request_deadline_without_the_worker(workshop_client, path, clock):
+def test_chat_closes_at_the_request_deadline_without_the_worker(workshop_client, chat_path, clock):
     clock.advance_time(minutes=60)
 
-    assert get_refusal_code(workshop_client, path) == "chat_read_only"
+    assert get_refusal_code(workshop_client, chat_path) == "chat_read_only"
 
 
-def test_chat_stays_open_during_a_dispute(workshop_client, path, dispute):
-    assert send_message(workshop_client, path).status_code == 201
+def test_chat_stays_open_during_a_dispute(workshop_client, chat_path, dispute):
+    assert send_message(workshop_client, chat_path).status_code == 201
 
 
-def test_reviewer_cannot_read_an_undisputed_chat(reviewer_client, path, booking):
-    assert reviewer_client.get(path).status_code == 404
+def test_reviewer_reads_the_booked_chat_of_a_dispute(
+    reviewer_client, driver_client, chat_path, dispute
+):
+    create_message(driver_client, chat_path, "It still does not start.")
 
-
-def test_reviewer_reads_the_booked_chat_of_a_dispute(reviewer_client, driver_client, path, dispute):
-    create_message(driver_client, path, "It still does not start.")
-
-    assert list_messages(reviewer_client, path)[0]["body"] == "It still does not start."
+    assert list_messages(reviewer_client, chat_path)[0]["body"] == "It still does not start."
 
 
 def test_reviewer_cannot_read_a_losing_chat(reviewer_client, competitor_path, dispute):
     assert reviewer_client.get(competitor_path).status_code == 404
 
 
-def test_reviewer_cannot_write(reviewer_client, path, dispute):
-    assert get_refusal_code(reviewer_client, path) == "chat_read_only"
+def test_reviewer_cannot_write(reviewer_client, chat_path, dispute):
+    assert get_refusal_code(reviewer_client, chat_path) == "chat_read_only"
 
 
-def test_reviewer_leaves_messages_unread(reviewer_client, workshop_client, path, dispute):
-    create_message(workshop_client, path)
+def test_reviewer_leaves_messages_unread(reviewer_client, workshop_client, chat_path, dispute):
+    create_message(workshop_client, chat_path)
 
-    mark_chat_read(reviewer_client, path)
+    mark_chat_read(reviewer_client, chat_path)
 
-    assert list_messages(workshop_client, path)[0]["readAt"] is None
+    assert list_messages(workshop_client, chat_path)[0]["readAt"] is None

@@ -17,13 +17,13 @@ SECRET_PATTERN = re.compile(rf"{SECRET_TEXT}|\b987\.?65\b")
 
 
 @pytest.fixture(params=["competitor_wins", "competitor_loses"])
-def run_competition(request, driver_client, workshop_client, competitor_client, job_id, path):
+def run_competition(request, driver_client, workshop_client, competitor_client, job_id, chat_path):
     """Return a function that plays the job and collects `observe()` before and after booking."""
 
     def collect_observations(observe):
-        create_message(workshop_client, path, SECRET_TEXT)
+        create_message(workshop_client, chat_path, SECRET_TEXT)
         secret_offer = create_offer(workshop_client, job_id, partsCents=0, labourCents=SECRET_CENTS)
-        create_message(driver_client, path, SECRET_TEXT)
+        create_message(driver_client, chat_path, SECRET_TEXT)
         competing_offer = create_offer(competitor_client, job_id)
         create_message(driver_client, build_messages_path(job_id, competitor_client))
         observations = observe()
@@ -35,11 +35,11 @@ def run_competition(request, driver_client, workshop_client, competitor_client, 
 
 
 @pytest.fixture
-def read_job_routes(job_id, path, competitor_path):
+def read_job_routes(job_id, chat_path, competitor_path):
     paths = [
         f"/jobs/{job_id}",
         f"/jobs/{job_id}/chats",
-        path,
+        chat_path,
         competitor_path,
         "/requests",
         "/jobs?group=active",
@@ -91,5 +91,5 @@ def test_push_reveals_nothing_to_the_competitor(
     assert find_secrets(pushes) == set()
 
 
-def test_competitor_cannot_write_to_the_other_chat(competitor_client, path):
-    assert send_message(competitor_client, path).status_code == 404
+def test_competitor_cannot_write_to_the_other_chat(competitor_client, chat_path):
+    assert send_message(competitor_client, chat_path).status_code == 404

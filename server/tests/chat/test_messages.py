@@ -1,4 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from sqlalchemy import event
@@ -6,16 +6,18 @@ from sqlalchemy import event
 from pannio.chat.service import MESSAGE_RATE_LIMIT
 from tests.support.chat import create_message, list_messages, send_message
 from tests.support.client import read_json
+from tests.support.concurrency import run_concurrently
 from tests.support.jobs import create_offer
 from tests.support.media import upload_pdf, upload_photo, upload_video
+from tests.support.rate_limits import exhaust_rate_limit, get_retry_after_seconds
 
 
-def test_driver_reads_the_text_unchanged(driver_client, workshop_client, path):
+def test_driver_reads_the_text_unchanged(driver_client, workshop_client, chat_path):
     body = "<b>Çok iyi</b> {{ 1 + 1 }}\n🚗"
 
-    create_message(workshop_client, path, f"  {body}\n")
+    create_message(workshop_client, chat_path, f"  {body}\n")
 
-    assert list_messages(driver_client, path)[0]["body"] == body
+    assert list_messages(driver_client, chat_path)[0]["body"] == body
 
 
 @pytest.mark.parametrize(
@@ -28,98 +30,98 @@ def test_driver_reads_the_text_unchanged(driver_client, workshop_client, path):
         ({"kind": "offer"}, {"kind": "invalid"}),
     ],
 )
-def test_invalid_message_is_refused(workshop_client, path, overrides, expected_fields):
-    response = send_message(workshop_client, path, **overrides)
+def test_invalid_message_is_refused(workshop_client, chat_path, overrides, expected_fields):
+    response = send_message(workshop_client, chat_path, **overrides)
 
     assert response.json()["fields"] == expected_fields
 
 
 @pytest.mark.parametrize("upload_media", [upload_photo, upload_video])
-def test_recipient_can_download_attached_media(driver_client, workshop_client, path, upload_media):
+def test_recipient_can_download_attached_media(
+    driver_client, workshop_client, chat_path, upload_media
+):
     media = upload_media(workshop_client)
 
-    create_message(workshop_client, path, kind=media["kind"], mediaId=media["id"])
+    create_message(workshop_client, chat_path, kind=media["kind"], mediaId=media["id"])
 
-    [message] = list_messages(driver_client, path)
+    [message] = list_messages(driver_client, chat_path)
     assert driver_client.get(message["media"]["url"]).status_code == 200
 
 
-def test_upload_of_another_user_cannot_be_attached(driver_client, workshop_client, path):
-    media_id = upload_photo(driver_client)["id"]
-
-    assert send_message(workshop_client, path, kind="photo", mediaId=media_id).status_code == 404
-
-
-def test_pdf_cannot_be_sent_as_a_photo(workshop_client, path):
+def test_pdf_cannot_be_sent_as_a_photo(workshop_client, chat_path):
     media_id = upload_pdf(workshop_client)["id"]
 
-    assert send_message(workshop_client, path, kind="photo", mediaId=media_id).status_code == 404
+    assert (
+        send_message(workshop_client, chat_path, kind="photo", mediaId=media_id).status_code == 404
+    )
 
 
-def test_concurrent_retries_store_one_message(workshop_client, path):
-    def send_retry(_index):
-        return create_message(workshop_client, path, idempotencyKey="key")["id"]
+def test_concurrent_retries_store_one_message(workshop_client, chat_path):
+    send_retry = partial(create_message, workshop_client, chat_path, idempotencyKey="key")
 
-    with ThreadPoolExecutor(8) as executor:
-        message_ids = set(executor.map(send_retry, range(8)))
+    responses = run_concurrently(*[send_retry] * 8)
 
-    [message] = list_messages(workshop_client, path)
-    assert message_ids == {message["id"]}
+    [message] = list_messages(workshop_client, chat_path)
+    assert {response["id"] for response in responses} == {message["id"]}
 
 
-def test_retry_succeeds_after_the_chat_has_closed(driver_client, workshop_client, job_id, path):
-    message = create_message(workshop_client, path, idempotencyKey="key")
+def test_retry_succeeds_after_the_chat_has_closed(
+    driver_client, workshop_client, job_id, chat_path
+):
+    message = create_message(workshop_client, chat_path, idempotencyKey="key")
     read_json(driver_client.post(f"/jobs/{job_id}/cancel", json={}))
 
-    assert create_message(workshop_client, path, idempotencyKey="key") == message
+    assert create_message(workshop_client, chat_path, idempotencyKey="key") == message
 
 
 def test_idempotency_key_of_another_chat_is_refused(
-    driver_client, workshop_client, competitor_client, path, competitor_path
+    driver_client, workshop_client, competitor_client, chat_path, competitor_path
 ):
-    create_message(workshop_client, path)
+    create_message(workshop_client, chat_path)
     create_message(competitor_client, competitor_path)
-    create_message(driver_client, path, idempotencyKey="key")
+    create_message(driver_client, chat_path, idempotencyKey="key")
 
     response = send_message(driver_client, competitor_path, idempotencyKey="key")
 
     assert response.json()["code"] == "conflict"
 
 
-def test_idempotency_key_is_hidden_from_the_recipient(driver_client, workshop_client, path):
-    create_message(workshop_client, path)
+def test_idempotency_key_is_hidden_from_the_recipient(driver_client, workshop_client, chat_path):
+    create_message(workshop_client, chat_path)
 
-    assert list_messages(driver_client, path)[0]["idempotencyKey"] is None
+    assert list_messages(driver_client, chat_path)[0]["idempotencyKey"] is None
 
 
-def test_paging_backwards_is_stable_under_new_messages(workshop_client, path):
+def test_paging_backwards_is_stable_under_new_messages(workshop_client, chat_path):
     for body in ["first", "second", "third"]:
-        create_message(workshop_client, path, body)
-    cursor = read_json(workshop_client.get(path, params={"limit": 1}))["nextCursor"]
-    create_message(workshop_client, path, "fourth")
+        create_message(workshop_client, chat_path, body)
+    cursor = read_json(workshop_client.get(chat_path, params={"limit": 1}))["nextCursor"]
+    create_message(workshop_client, chat_path, "fourth")
 
-    page = read_json(workshop_client.get(path, params={"cursor": cursor}))
+    page = read_json(workshop_client.get(chat_path, params={"cursor": cursor}))
 
     assert [message["body"] for message in page["items"]] == ["second", "first"]
 
 
-def test_offer_cards_show_the_current_status(driver_client, workshop_client, job_id, path, clock):
+def test_offer_cards_show_the_current_status(
+    driver_client, workshop_client, job_id, chat_path, clock
+):
     create_offer(workshop_client, job_id)
     create_offer(workshop_client, job_id, partsCents=8000)
 
     clock.advance_time(minutes=20)
 
-    statuses = [message["offer"]["status"] for message in list_messages(driver_client, path)]
+    statuses = [message["offer"]["status"] for message in list_messages(driver_client, chat_path)]
     assert statuses == ["expired", "superseded"]
 
 
 def test_query_count_is_independent_of_page_size(
-    runtime, driver_client, workshop_client, job_id, path
+    runtime, driver_client, workshop_client, job_id, chat_path
 ):
     for index in range(3):
         create_offer(workshop_client, job_id, partsCents=index)
         create_message(
-            workshop_client, path, kind="photo", mediaId=upload_photo(workshop_client)["id"]
+            workshop_client, chat_path, kind="photo", mediaId=upload_photo(workshop_client)["id"]
         )
     statements = []
     event.listen(
@@ -128,16 +130,13 @@ def test_query_count_is_independent_of_page_size(
 
     def count_queries(limit):
         statements.clear()
-        read_json(driver_client.get(path, params={"limit": limit}))
+        read_json(driver_client.get(chat_path, params={"limit": limit}))
         return len(statements)
 
     assert count_queries(limit=6) == count_queries(limit=1)
 
 
-def test_messages_are_rate_limited(workshop_client, path):
-    for _ in range(MESSAGE_RATE_LIMIT.max_hits):
-        create_message(workshop_client, path)
+def test_messages_are_rate_limited(runtime, workshop_client, chat_path):
+    exhaust_rate_limit(runtime, MESSAGE_RATE_LIMIT, workshop_client.user_id)
 
-    response = send_message(workshop_client, path)
-
-    assert (response.status_code, response.headers["Retry-After"]) == (429, "60")
+    assert get_retry_after_seconds(send_message(workshop_client, chat_path)) == 60

@@ -8,8 +8,8 @@ from tests.support.sockets import drain_events
 
 
 @pytest.fixture
-def question(workshop_client, path):
-    return create_message(workshop_client, path, "Is it a diesel?")
+def question(workshop_client, chat_path):
+    return create_message(workshop_client, chat_path, "Is it a diesel?")
 
 
 def list_unread_counts(client, job_id):
@@ -17,10 +17,10 @@ def list_unread_counts(client, job_id):
 
 
 def test_chats_are_ordered_by_their_last_message(
-    driver_client, competitor_client, job_id, path, competitor_path, question
+    driver_client, competitor_client, job_id, chat_path, competitor_path, question
 ):
     create_message(competitor_client, competitor_path, "Which tyre size?")
-    create_message(driver_client, path, "Petrol.")
+    create_message(driver_client, chat_path, "Petrol.")
 
     chats = list_chats(driver_client, job_id)
 
@@ -42,46 +42,46 @@ def test_job_list_stops_counting_a_losing_chat(driver_client, competitor_client,
 
 
 def test_mark_read_clears_only_that_chat(
-    driver_client, competitor_client, job_id, path, competitor_path, question
+    driver_client, competitor_client, job_id, chat_path, competitor_path, question
 ):
     create_message(competitor_client, competitor_path)
 
-    mark_chat_read(driver_client, path)
+    mark_chat_read(driver_client, chat_path)
 
     assert list_unread_counts(driver_client, job_id) == [1, 0]
 
 
 def test_sender_cannot_mark_its_own_message_read(
-    driver_client, workshop_client, job_id, path, question
+    driver_client, workshop_client, job_id, chat_path, question
 ):
-    mark_chat_read(workshop_client, path)
+    mark_chat_read(workshop_client, chat_path)
 
     assert list_unread_counts(driver_client, job_id) == [1]
 
 
-def test_mark_read_also_reads_the_inbox_entry(driver_client, path, question):
-    mark_chat_read(driver_client, path)
+def test_mark_read_also_reads_the_inbox_entry(driver_client, chat_path, question):
+    mark_chat_read(driver_client, chat_path)
 
     assert get_unread_count(driver_client) == 0
 
 
 def test_mark_read_is_announced_to_the_sender(
-    runtime, driver_client, workshop_client, job_id, path, question
+    runtime, driver_client, workshop_client, job_id, chat_path, question
 ):
     with workshop_client.connect_socket() as socket:
         drain_events(runtime, workshop_client, socket)
 
-        mark_chat_read(driver_client, path)
+        mark_chat_read(driver_client, chat_path)
 
         assert drain_events(runtime, workshop_client, socket) == [
             {"type": "message", "jobId": job_id, "workshopId": workshop_client.workshop_id}
         ]
 
 
-def test_chat_keeps_one_inbox_entry(driver_client, workshop_client, path, clock, question):
+def test_chat_keeps_one_inbox_entry(driver_client, workshop_client, chat_path, clock, question):
     clock.advance_time(minutes=10)
 
-    create_message(workshop_client, path)
+    create_message(workshop_client, chat_path)
 
     assert list_notification_kinds(driver_client) == ["chat_message"]
 
@@ -90,7 +90,7 @@ def test_chat_keeps_one_inbox_entry(driver_client, workshop_client, path, clock,
 def test_unread_chat_is_pushed_at_most_every_two_minutes(
     driver_client,
     workshop_client,
-    path,
+    chat_path,
     question,
     clock,
     push_sender,
@@ -102,7 +102,7 @@ def test_unread_chat_is_pushed_at_most_every_two_minutes(
     run_periodic_tasks()
     clock.advance_time(minutes=delay_minutes)
 
-    create_message(workshop_client, path)
+    create_message(workshop_client, chat_path)
     run_periodic_tasks()
 
     assert len(push_sender.list_pushes(device_token)) == expected_count

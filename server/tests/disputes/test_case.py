@@ -49,11 +49,10 @@ def test_resolved_dispute_has_no_deadline(driver_client, reviewer_client, disput
 
 
 def test_refund_on_day_29_is_marked_automatic(
-    driver_client, workshop_client, job_id, clock, run_periodic_tasks
+    driver_client, workshop_client, job_id, run_worker_after
 ):
     request_deletion(driver_client)
-    clock.advance_time(days=29)
 
-    run_periodic_tasks()
+    run_worker_after(days=29)
 
     assert get_dispute(workshop_client, job_id)["isAutoRefunded"]

@@ -32,11 +32,10 @@ def test_retried_statement_notifies_once(driver_client, workshop_client, job_id)
     assert list_notification_kinds(driver_client).count("dispute_answered") == 1
 
 
-def test_escalation_notifies_both_sides(driver_client, workshop_client, clock, run_periodic_tasks):
+def test_escalation_notifies_both_sides(driver_client, workshop_client, run_worker_after):
     create_job_with_status(driver_client, workshop_client, "in_progress")
-    clock.advance_time(days=8)
 
-    run_periodic_tasks()
+    run_worker_after(days=8)
 
     assert list_latest_kinds(driver_client, workshop_client) == ["job_escalated"] * 2
 

@@ -9,33 +9,26 @@ ETA_MINUTES = 15
 
 @pytest.mark.parametrize("job_status", ["en_route", "in_progress"])
 def test_job_stalled_for_seven_days_becomes_dispute(
-    driver_client, workshop_client, clock, run_periodic_tasks, job_status
+    driver_client, workshop_client, job_status, run_worker_after
 ):
     job_id = create_job_with_status(driver_client, workshop_client, job_status)
-    clock.advance_time(days=7, minutes=ETA_MINUTES)
 
-    run_periodic_tasks()
+    run_worker_after(days=7, minutes=ETA_MINUTES)
 
     assert get_dispute(driver_client, job_id)["openedBy"] == "system"
 
 
-def test_job_is_not_escalated_before_seven_days(
-    driver_client, workshop_client, clock, run_periodic_tasks
-):
+def test_job_is_not_escalated_before_seven_days(driver_client, workshop_client, run_worker_after):
     job_id = create_job_with_status(driver_client, workshop_client, "in_progress")
-    clock.advance_time(days=7, minutes=ETA_MINUTES - 1)
 
-    run_periodic_tasks()
+    run_worker_after(days=7, minutes=ETA_MINUTES - 1)
 
     assert get_job(driver_client, job_id)["status"] == "in_progress"
 
 
-def test_driver_adds_statement_to_escalated_job(
-    driver_client, workshop_client, clock, run_periodic_tasks
-):
+def test_driver_adds_statement_to_escalated_job(driver_client, workshop_client, run_worker_after):
     job_id = create_job_with_status(driver_client, workshop_client, "in_progress")
-    clock.advance_time(days=7, minutes=ETA_MINUTES)
-    run_periodic_tasks()
+    run_worker_after(days=7, minutes=ETA_MINUTES)
 
     add_statement(driver_client, job_id, DRIVER_STATEMENT)
 

@@ -46,7 +46,3 @@ def test_resolved_list_starts_with_latest_decision(reviewer_client, disputes):
     page = get_queue_page(reviewer_client, status="resolved")
 
     assert list_ids(page["items"]) == list_ids(disputes[:2])
-
-
-def test_driver_cannot_read_queue(driver_client):
-    assert driver_client.get("/disputes").status_code == 403

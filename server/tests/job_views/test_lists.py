@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from pannio.job_views import lists
-from tests.support.client import read_json
+from tests.support.client import list_item_ids, read_json
 from tests.support.clock import START_TIME
 from tests.support.jobs import (
     SERVICE_FIELDS,
@@ -14,15 +14,11 @@ from tests.support.jobs import (
 )
 
 
-def list_ids(client, path, **params):
-    return [item["id"] for item in read_json(client.get(path, params=params))["items"]]
-
-
 def test_jobs_are_split_into_active_and_past(driver_client, workshop_client):
     past_job_id = create_job_with_status(driver_client, workshop_client, "completed")
     active_job_id = create_booked_job(driver_client, workshop_client)
 
-    groups = [list_ids(driver_client, "/jobs", group=group) for group in ("active", "past")]
+    groups = [list_item_ids(driver_client, "/jobs", group=group) for group in ("active", "past")]
 
     assert groups == [[active_job_id], [past_job_id]]
 
@@ -35,7 +31,7 @@ def test_emergency_is_running_until_marked_done(
 ):
     create_job_with_status(driver_client, workshop_client, status)
 
-    assert len(list_ids(workshop_client, "/jobs", group="running")) == expected_count
+    assert len(list_item_ids(workshop_client, "/jobs", group="running")) == expected_count
 
 
 def test_service_job_is_running_only_during_the_drive(driver_client, workshop_client):
@@ -45,21 +41,21 @@ def test_service_job_is_running_only_during_the_drive(driver_client, workshop_cl
 
     workshop_client.post(f"/jobs/{job_id}/start-driving")
 
-    assert list_ids(workshop_client, "/jobs", group="running") == [job_id]
+    assert list_item_ids(workshop_client, "/jobs", group="running") == [job_id]
 
 
 def test_workshop_job_list_holds_only_booked_jobs(driver_client, workshop_client):
     create_job(driver_client, **SERVICE_FIELDS)
     booked_job_id = create_booked_job(driver_client, workshop_client)
 
-    assert list_ids(workshop_client, "/jobs") == [booked_job_id]
+    assert list_item_ids(workshop_client, "/jobs") == [booked_job_id]
 
 
 def test_cursor_continues_with_older_jobs(driver_client):
     job_ids = [create_job(driver_client, **SERVICE_FIELDS) for _ in range(3)]
     cursor = read_json(driver_client.get("/jobs", params={"limit": 2}))["nextCursor"]
 
-    assert list_ids(driver_client, "/jobs", cursor=cursor) == [job_ids[0]]
+    assert list_item_ids(driver_client, "/jobs", cursor=cursor) == [job_ids[0]]
 
 
 def test_malformed_cursor_is_refused(driver_client):
@@ -94,7 +90,7 @@ def test_appointments_start_at_midnight_in_berlin(
 
     clock.now = datetime.fromisoformat(now)
 
-    assert list_ids(workshop_client, "/appointments") == [todays_job_id]
+    assert list_item_ids(workshop_client, "/appointments") == [todays_job_id]
 
 
 def test_unfinished_earlier_appointment_stays_in_jobs(driver_client, workshop_client, clock):
@@ -102,7 +98,7 @@ def test_unfinished_earlier_appointment_stays_in_jobs(driver_client, workshop_cl
 
     clock.advance_time(days=2)
 
-    assert list_ids(workshop_client, "/jobs", group="active") == [job_id]
+    assert list_item_ids(workshop_client, "/jobs", group="active") == [job_id]
 
 
 def test_request_limit_keeps_emergencies(driver_client, workshop_client, monkeypatch):

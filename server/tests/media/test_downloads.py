@@ -51,7 +51,3 @@ def test_uploader_can_renew_expired_url(driver_client, photo, clock):
     renewed_photo = read_json(driver_client.get(f"/media/{photo['id']}"))
 
     assert driver_client.get(renewed_photo["url"]).status_code == 200
-
-
-def test_other_user_cannot_renew_url(reviewer_client, photo):
-    assert reviewer_client.get(f"/media/{photo['id']}").status_code == 404

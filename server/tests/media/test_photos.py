@@ -1,3 +1,4 @@
+import sys
 from contextlib import suppress
 from io import BytesIO
 from warnings import catch_warnings
@@ -5,8 +6,9 @@ from warnings import catch_warnings
 import pytest
 from PIL import ExifTags, Image
 
-from pannio.media.errors import FileTruncatedError
-from pannio.media.photos import MAX_PHOTO_BYTES, decode_upright_photo
+from pannio.media.conversion import MEBIBYTE
+from pannio.media.errors import FileTruncatedError, TooManyPixelsError
+from pannio.media.photos import MAX_PHOTO_BYTES, convert_photo, decode_upright_photo
 from tests.support.client import read_json
 from tests.support.media import (
     build_photo,
@@ -17,6 +19,7 @@ from tests.support.media import (
     is_top_half_white,
     upload_file,
 )
+from tests.support.memory import run_with_memory_limit
 
 FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 MARKER = "private-marker"
@@ -85,6 +88,15 @@ def test_photo_above_pixel_limit_is_refused(driver_client, edge_px):
     content = encode_image(Image.new("1", (edge_px, edge_px)), "PNG")
 
     assert get_upload_error_code(driver_client, content) == "too_many_pixels"
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="only Linux enforces RLIMIT_AS")
+def test_photo_above_pixel_limit_is_refused_without_decoding(tmp_path):
+    # Decoded, it takes 49 MiB.
+    source = BytesIO(encode_image(Image.new("1", (7_200, 7_200)), "PNG"))
+
+    with pytest.raises(TooManyPixelsError):
+        run_with_memory_limit(32 * MEBIBYTE, convert_photo, source, tmp_path)
 
 
 @pytest.mark.parametrize("image_format", FORMATS)

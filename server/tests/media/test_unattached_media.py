@@ -2,7 +2,6 @@ import pytest
 from sqlalchemy import delete
 
 from pannio.jobs.models import JobAttachment
-from pannio.media.tasks import delete_unattached_media
 from tests.support.jobs import create_job
 from tests.support.media import upload_photo
 
@@ -12,46 +11,37 @@ def media_id(driver_client):
     return upload_photo(driver_client)["id"]
 
 
-@pytest.fixture
-def run_task_after(runtime, clock):
-    def advance_and_run(**duration):
-        clock.advance_time(**duration)
-        delete_unattached_media(runtime)
-
-    return advance_and_run
-
-
-def test_unattached_upload_is_kept_for_29_days(media_id, run_task_after, storage):
-    run_task_after(days=29)
+def test_unattached_upload_is_kept_for_29_days(media_id, run_worker_after, storage):
+    run_worker_after(days=29)
 
     assert storage.get_path(media_id).exists()
 
 
 def test_unattached_upload_is_deleted_after_30_days(
-    driver_client, media_id, run_task_after, storage
+    driver_client, media_id, run_worker_after, storage
 ):
-    run_task_after(days=30)
+    run_worker_after(days=30)
 
     assert not storage.get_path(media_id).exists()
     assert driver_client.get(f"/media/{media_id}").status_code == 404
 
 
-def test_attached_upload_is_kept(driver_client, media_id, run_task_after, storage):
+def test_attached_upload_is_kept(driver_client, media_id, run_worker_after, storage):
     create_job(driver_client, mediaIds=[media_id])
 
-    run_task_after(days=30)
+    run_worker_after(days=30)
 
     assert storage.get_path(media_id).exists()
 
 
 def test_upload_detached_after_first_check_is_deleted(
-    driver_client, media_id, run_task_after, storage, engine
+    driver_client, media_id, run_worker_after, storage, engine
 ):
     create_job(driver_client, mediaIds=[media_id])
-    run_task_after(days=30)
+    run_worker_after(days=30)
     with engine.begin() as connection:
         connection.execute(delete(JobAttachment))
 
-    run_task_after(days=30)
+    run_worker_after(days=30)
 
     assert not storage.get_path(media_id).exists()

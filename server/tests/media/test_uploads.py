@@ -2,10 +2,10 @@ import errno
 
 import pytest
 
-from pannio.core.rate_limits import enforce_rate_limit
 from pannio.media.router import UPLOAD_RATE_LIMIT
 from tests.support.client import read_json
 from tests.support.media import build_photo, get_upload_error_code, upload_file, upload_photo
+from tests.support.rate_limits import exhaust_rate_limit, get_retry_after_seconds
 
 
 @pytest.fixture
@@ -77,11 +77,7 @@ def test_full_disk_leaves_no_partial_files(driver_client, full_disk, settings):
     assert list(settings.media_directory.iterdir()) == []
 
 
-def test_upload_above_rate_limit_is_refused(driver_client, runtime, clock):
-    with runtime.database.create_session.begin() as session:
-        for _ in range(UPLOAD_RATE_LIMIT.max_hits):
-            enforce_rate_limit(session, UPLOAD_RATE_LIMIT, driver_client.user_id, clock.now)
+def test_uploads_are_rate_limited(runtime, driver_client):
+    exhaust_rate_limit(runtime, UPLOAD_RATE_LIMIT, driver_client.user_id)
 
-    response = upload_file(driver_client, build_photo(), "photo.jpg")
-
-    assert (response.status_code, response.headers["Retry-After"]) == (429, "600")
+    assert get_retry_after_seconds(upload_file(driver_client, build_photo(), "photo.jpg")) == 600

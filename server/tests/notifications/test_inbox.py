@@ -85,12 +85,11 @@ def test_other_user_cannot_mark_an_entry_read(runtime, driver_client, workshop_c
     assert get_unread_count(workshop_client) == 1
 
 
-def test_entries_are_deleted_after_90_days(runtime, clock, driver_client, run_periodic_tasks):
+def test_entries_are_deleted_after_90_days(runtime, clock, driver_client, run_worker_after):
     create_notification(runtime, driver_client, "emergency_requested")
     clock.advance_time(days=1)
     create_notification(runtime, driver_client, "service_requested")
-    clock.advance_time(days=89)
 
-    run_periodic_tasks()
+    run_worker_after(days=89)
 
     assert list_notification_kinds(driver_client) == ["service_requested"]

@@ -103,9 +103,7 @@ def test_another_workshop_sees_none_of_the_payouts(driver_client, workshop_clien
 
 
 @pytest.mark.parametrize("path", ["/payouts", "/payouts/totals"])
-def test_employee_cannot_see_payouts(workshop_client, create_workshop, path):
-    employee_client = create_workshop(workshop_id=workshop_client.workshop_id)
-
+def test_employee_cannot_see_payouts(path, employee_client):
     assert employee_client.get(path).status_code == 404
 
 

@@ -15,12 +15,3 @@ def delete_account(run_periodic_tasks):
         run_periodic_tasks()
 
     return request_and_process_deletion
-
-
-@pytest.fixture
-def run_worker_after(clock, run_periodic_tasks):
-    def advance_and_run_tasks(**duration):
-        clock.advance_time(**duration)
-        run_periodic_tasks()
-
-    return advance_and_run_tasks

@@ -49,13 +49,18 @@ def test_no_file_outlives_its_row(marketplace, delete_account, engine, settings)
     assert {path.name for path in settings.media_directory.iterdir()} == media_ids
 
 
-def test_history_and_payouts_of_workshop_outlive_driver(marketplace, delete_account):
-    totals = read_json(marketplace.owner.get("/payouts/totals"))
-
+def test_history_of_workshop_outlives_driver(marketplace, delete_account):
     delete_account(marketplace.driver)
 
     assert list_failing_paths(marketplace.owner, [*list_job_paths(marketplace), "/payouts"]) == []
-    assert read_json(marketplace.owner.get("/payouts/totals")) == totals
+
+
+def test_payout_outlives_driver(driver_client, workshop_client, delete_account):
+    create_job_with_status(driver_client, workshop_client, "completed")
+
+    delete_account(driver_client)
+
+    assert read_json(workshop_client.get("/payouts/totals"))["releasedCents"] == 10_000
 
 
 def test_history_of_driver_outlives_workshop(marketplace, delete_account):

@@ -2,21 +2,21 @@ import pytest
 
 from tests.support.client import read_json
 from tests.support.disputes import create_dispute
-from tests.support.jobs import BERLIN, create_booked_job, create_job_with_status, get_job
+from tests.support.jobs import (
+    create_booked_job,
+    create_job_with_status,
+    get_job,
+    list_map_workshop_ids,
+)
 from tests.support.notifications import list_notification_kinds
 from tests.support.privacy import request_deletion
 from tests.support.teams import create_invitation, get_membership
 
 
-@pytest.fixture
-def mechanic_client(create_workshop, workshop_client):
-    return create_workshop(workshop_id=workshop_client.workshop_id)
-
-
 def test_request_of_owner_takes_workshop_off_map(workshop_client, driver_client):
     request_deletion(workshop_client)
 
-    assert read_json(driver_client.get("/workshops", params=BERLIN))["items"] == []
+    assert list_map_workshop_ids(driver_client) == []
 
 
 def test_request_of_owner_refunds_bookings(workshop_client, driver_client):
@@ -47,64 +47,77 @@ def test_request_of_owner_revokes_invitations(workshop_client, create_workshop):
     assert get_membership(invitee)["invitations"] == []
 
 
-def test_mechanic_is_told_that_workshop_closed(workshop_client, mechanic_client):
+def test_closed_workshop_cannot_change_its_settings(workshop_client):
     request_deletion(workshop_client)
 
-    assert "workshop_closed" in list_notification_kinds(mechanic_client)
+    response = workshop_client.patch("/me/workshop", json={"phone": "030 1234567"})
+
+    assert response.json()["code"] == "deletion_pending"
+
+
+def test_mechanic_is_told_that_workshop_closed(workshop_client, employee_client):
+    request_deletion(workshop_client)
+
+    assert "workshop_closed" in list_notification_kinds(employee_client)
 
 
 def test_mechanic_of_closed_workshop_can_join_another(
-    workshop_client, mechanic_client, create_workshop
+    workshop_client, employee_client, create_workshop
 ):
     request_deletion(workshop_client)
 
-    invitation_id = create_invitation(create_workshop(), mechanic_client.email)
+    invitation_id = create_invitation(create_workshop(), employee_client.email)
 
-    assert mechanic_client.post(f"/invitations/{invitation_id}/accept").is_success
+    assert employee_client.post(f"/invitations/{invitation_id}/accept").is_success
 
 
 def test_mechanic_of_closed_workshop_continues_started_job(
-    workshop_client, mechanic_client, driver_client, delete_account
+    workshop_client, employee_client, driver_client, delete_account
 ):
-    job_id = create_job_with_status(driver_client, mechanic_client, "en_route")
+    job_id = create_job_with_status(driver_client, employee_client, "en_route")
 
     delete_account(workshop_client)
 
-    assert mechanic_client.post(f"/jobs/{job_id}/start-work").is_success
+    assert employee_client.post(f"/jobs/{job_id}/start-work").is_success
 
 
 def test_mechanic_leaves_closed_workshop_after_last_job(
-    workshop_client, mechanic_client, driver_client, run_worker_after
+    workshop_client, employee_client, driver_client, run_worker_after
 ):
-    create_job_with_status(driver_client, mechanic_client, "completed_pending")
+    create_job_with_status(driver_client, employee_client, "completed_pending")
     request_deletion(workshop_client)
 
     run_worker_after(hours=72)
 
-    assert get_membership(mechanic_client)["member"] is None
+    assert get_membership(employee_client)["member"] is None
 
 
-def test_deleted_mechanic_leaves_workshop_open(workshop_client, mechanic_client, delete_account):
-    delete_account(mechanic_client)
+def test_deleted_mechanic_leaves_workshop_open(workshop_client, employee_client, delete_account):
+    delete_account(employee_client)
 
     assert get_membership(workshop_client)["workshop"]["status"] == "approved"
+
+
+def test_owner_is_told_of_deleted_mechanic(workshop_client, employee_client, delete_account):
+    delete_account(employee_client)
+
     assert "team_mechanic_left" in list_notification_kinds(workshop_client)
 
 
-def test_mechanic_who_requested_deletion_starts_no_job(mechanic_client, driver_client):
-    job_id = create_booked_job(driver_client, mechanic_client)
-    request_deletion(mechanic_client)
+def test_mechanic_who_requested_deletion_starts_no_job(employee_client, driver_client):
+    job_id = create_booked_job(driver_client, employee_client)
+    request_deletion(employee_client)
 
-    response = mechanic_client.post(f"/jobs/{job_id}/start-driving")
+    response = employee_client.post(f"/jobs/{job_id}/start-driving")
 
     assert response.json()["code"] == "deletion_pending"
 
 
 def test_deletion_of_mechanic_on_day_29_leaves_dispute_open(
-    mechanic_client, driver_client, run_worker_after
+    employee_client, driver_client, run_worker_after
 ):
-    job_id = create_dispute(driver_client, mechanic_client)["jobId"]
-    request_deletion(mechanic_client)
+    job_id = create_dispute(driver_client, employee_client)["jobId"]
+    request_deletion(employee_client)
 
     run_worker_after(days=29)
 

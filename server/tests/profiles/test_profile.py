@@ -44,12 +44,6 @@ def test_null_removes_avatar(driver_client):
     assert read_json(update_profile(driver_client, avatarMediaId=None))["avatarUrl"] is None
 
 
-def test_photo_of_another_user_cannot_become_avatar(driver_client, create_driver):
-    photo = upload_photo(create_driver())
-
-    assert update_profile(driver_client, avatarMediaId=photo["id"]).status_code == 404
-
-
 def test_pdf_cannot_become_avatar(driver_client):
     document = upload_pdf(driver_client)
 

@@ -78,6 +78,12 @@ def test_line_break_in_subject_adds_no_header(smtp_server):
     assert smtp_server.handler.messages[0]["Reply-To"] is None
 
 
+def test_markup_is_sent_as_plain_text(smtp_server):
+    send_email(smtp_server.port, Email(EMAIL.to, "Subject", "<html><b>Kfz</b></html>"))
+
+    assert smtp_server.handler.messages[0].get_content_type() == "text/plain"
+
+
 def test_correct_credentials_deliver_message(smtp_server):
     send_email(smtp_server.port, username="pannio", password="secret")
 

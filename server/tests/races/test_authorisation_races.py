@@ -4,6 +4,7 @@ from functools import partial
 
 import pytest
 
+from tests.support.applications import suspend_workshop
 from tests.support.client import read_json
 from tests.support.concurrency import PAUSED_CARD_TOKEN, run_concurrently
 from tests.support.jobs import (
@@ -106,17 +107,15 @@ def test_expiry_during_authorisation_leaves_no_hold(clock, assert_refused_withou
 def test_suspension_during_authorisation_leaves_no_hold(
     reviewer_client, workshop_client, assert_refused_without_hold
 ):
-    path = f"/workshops/{workshop_client.workshop_id}/suspend"
-    reviewer_client.post(path, json={"reason": "Insurance was cancelled."}).raise_for_status()
+    read_json(suspend_workshop(reviewer_client, workshop_client.workshop_id))
 
     assert_refused_without_hold()
 
 
 def test_worker_timeout_during_authorisation_leaves_no_hold(
-    clock, run_periodic_tasks, assert_refused_without_hold
+    assert_refused_without_hold, run_worker_after
 ):
-    clock.advance_time(seconds=20)
-    run_periodic_tasks()
+    run_worker_after(seconds=20)
 
     assert_refused_without_hold("payment_timeout")
 

@@ -1,11 +1,11 @@
 from functools import partial
 
 from tests.support.concurrency import run_concurrently
+from tests.support.disputes import create_dispute, open_dispute, resolve_dispute
 from tests.support.jobs import create_booked_job, create_job, create_job_with_status, get_job
 from tests.support.ledger import Balance
 from tests.support.notifications import list_notification_kinds
 
-DISPUTE = {"reason": "other", "driverStatement": "The car still does not start."}
 BALANCES_BY_STATUS = {
     "cancelled": Balance(refunded=10_000),
     "completed": Balance(released=10_000),
@@ -55,7 +55,7 @@ def test_confirmation_dispute_and_automatic_release_have_one_outcome(
 
     run_concurrently(
         partial(driver_client.post, f"/jobs/{job_id}/confirm-completion"),
-        partial(driver_client.post, f"/jobs/{job_id}/dispute", json=DISPUTE),
+        partial(open_dispute, driver_client, job_id),
         release_automatically,
     )
 
@@ -71,7 +71,7 @@ def test_confirmation_and_dispute_have_one_outcome(
 
     responses = run_concurrently(
         partial(driver_client.post, f"/jobs/{job_id}/confirm-completion"),
-        partial(driver_client.post, f"/jobs/{job_id}/dispute", json=DISPUTE),
+        partial(open_dispute, driver_client, job_id),
     )
 
     assert list_status_codes(responses) in ([200, 409], [201, 409])
@@ -88,3 +88,18 @@ def test_two_workers_release_once(
 
     assert list_notification_kinds(workshop_client).count("payment_released") == 1
     assert reconcile_ledgers() == [Balance(released=10_000)]
+
+
+def test_two_reviewers_settle_dispute_once(
+    driver_client, workshop_client, create_client, reconcile_ledgers
+):
+    dispute = create_dispute(driver_client, workshop_client)
+
+    run_concurrently(
+        partial(resolve_dispute, create_client(role="reviewer"), dispute, "release"),
+        partial(resolve_dispute, create_client(role="reviewer"), dispute, "refund_full"),
+    )
+
+    status = get_job(driver_client, dispute["jobId"])["status"]
+    assert status in {"completed", "cancelled"}
+    assert reconcile_ledgers() == [BALANCES_BY_STATUS[status]]

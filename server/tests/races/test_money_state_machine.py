@@ -122,7 +122,7 @@ class JobMachine(RuleBasedStateMachine):
             run_all_tasks(self.runtime)
 
     @invariant()
-    def check_money(self):
+    def check_balances(self):
         deliver_payment_operations(self.runtime)
         get_reconciled_balances(self.runtime)
         entries = self.runtime.providers.payment_service.list_ledger_entries(self.job_id)

@@ -15,7 +15,7 @@ from pannio.realtime.registry import (
     CloseCode,
     Subscription,
 )
-from tests.support.client import read_json
+from tests.support.accounts import create_second_login
 from tests.support.sockets import drain_events, publish_marker_event, wait_for_close_code
 
 
@@ -52,10 +52,9 @@ def test_logout_closes_the_socket(driver_client):
 
 
 def test_logout_leaves_the_sockets_of_other_logins_open(runtime, anonymous_client, driver_client):
-    credentials = {"email": driver_client.email, "password": driver_client.password}
-    token = read_json(anonymous_client.post("/auth/login", json=credentials))["token"]
+    other_headers = create_second_login(anonymous_client, driver_client)
     with driver_client.connect_socket() as socket:
-        anonymous_client.post("/auth/logout", headers={"Authorization": f"Bearer {token}"})
+        anonymous_client.post("/auth/logout", headers=other_headers)
 
         assert drain_events(runtime, driver_client, socket) == []
 

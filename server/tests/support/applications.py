@@ -8,6 +8,15 @@ from tests.support.jobs import BERLIN
 from tests.support.media import build_photo, upload_file
 
 BASIC_KINDS = ["business_registration", "liability_insurance", "qualification"]
+APPLICATION_FIELDS = {
+    "kind": "initial",
+    "name": "Autohaus Lindner",
+    "address": "Rathausstraße 15",
+    "postcode": "10178",
+    **BERLIN,
+    "radiusKm": 20,
+    "services": ["tyres"],
+}
 REJECTION = {"reasonCode": "illegible", "reason": "The second line is cut off."}
 SUSPENSION = {"reason": "Drivers were asked for cash."}
 # 48 days after `START_TIME`.
@@ -28,16 +37,7 @@ def build_certificates(client, kinds=BASIC_KINDS):
 
 def submit_application(client, certificates=None, **overrides):
     """Submit a first application for a user who has no workshop."""
-    body = {
-        "kind": "initial",
-        "name": "Autohaus Lindner",
-        "address": "Rathausstraße 15",
-        "postcode": "10178",
-        **BERLIN,
-        "radiusKm": 20,
-        "services": ["tyres"],
-        "certificates": certificates or build_certificates(client),
-    }
+    body = APPLICATION_FIELDS | {"certificates": certificates or build_certificates(client)}
     return client.post("/applications", json=body | overrides)
 
 

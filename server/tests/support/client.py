@@ -1,5 +1,7 @@
 from functools import partialmethod
 
+from dev.accounts import AccountOptions, create_account
+
 
 class AccountClient:
     """Sends requests as one account. Ids are strings, as they are in JSON."""
@@ -28,7 +30,15 @@ class AccountClient:
         return self._client.websocket_connect("/ws", headers=dict(self.headers))
 
 
+def create_account_client(client, runtime, **options):
+    return AccountClient(client, create_account(runtime, AccountOptions(**options)))
+
+
 def read_json(response):
     """Return the body of a response that is expected to be successful."""
     assert response.is_success, f"status={response.status_code} body={response.text}"
     return response.json()
+
+
+def list_item_ids(client, path, **params):
+    return [item["id"] for item in read_json(client.get(path, params=params))["items"]]

@@ -2,7 +2,10 @@ from concurrent.futures import ThreadPoolExecutor
 from queue import Queue
 from threading import Barrier, Event
 
+from sqlalchemy import text
+
 from dev.fakes.payments import FakePaymentService
+from dev.processes import wait_until
 
 WAIT_TIMEOUT_SECONDS = 60
 PAUSED_CARD_TOKEN = "card_paused"
@@ -18,6 +21,16 @@ def run_concurrently(*functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(wait_and_call, functions))
+
+
+def wait_for_blocked_statement(engine):
+    """Return once a statement in the database of `engine` waits for a lock."""
+    statement = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        wait_until(lambda: connection.scalar(statement))
 
 
 class PausablePaymentService(FakePaymentService):

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from dev.fakes.payments import APPROVED_CARD_TOKEN
-from tests.support.client import read_json
+from tests.support.client import list_item_ids, read_json
 from tests.support.clock import START_TIME
 from tests.support.media import upload_photo
 
@@ -49,6 +49,10 @@ def accept_offer(driver_client, offer, card_token=APPROVED_CARD_TOKEN):
     return driver_client.post(f"/offers/{offer['id']}/accept", json=body)
 
 
+def cancel_job(client, job_id, reason=""):
+    return client.post(f"/jobs/{job_id}/cancel", json={"reason": reason})
+
+
 def create_booked_job(driver_client, workshop_client, slot_start=None):
     """Return the id of a booked emergency, or of a service job if `slot_start` is given."""
     job_fields = SERVICE_FIELDS | {"windowEnd": slot_start.isoformat()} if slot_start else {}
@@ -61,6 +65,11 @@ def create_booked_job(driver_client, workshop_client, slot_start=None):
 def create_job_with_status(driver_client, workshop_client, status):
     """Return the id of an emergency in `status`, which is from `booked` to `completed`."""
     job_id = create_booked_job(driver_client, workshop_client)
+    advance_booked_job(driver_client, workshop_client, job_id, status)
+    return job_id
+
+
+def advance_booked_job(driver_client, workshop_client, job_id, status):
     step = ["booked", "en_route", "in_progress", "completed_pending", "completed"].index(status)
     if step >= 1:
         read_json(workshop_client.post(f"/jobs/{job_id}/start-driving"))
@@ -71,7 +80,6 @@ def create_job_with_status(driver_client, workshop_client, status):
         read_json(workshop_client.post(f"/jobs/{job_id}/mark-done", json=body))
     if step >= 4:
         read_json(driver_client.post(f"/jobs/{job_id}/confirm-completion"))
-    return job_id
 
 
 def get_job(client, job_id):
@@ -84,4 +92,8 @@ def get_offer_status(client, offer):
 
 
 def list_request_ids(workshop_client):
-    return [request["id"] for request in read_json(workshop_client.get("/requests"))["items"]]
+    return list_item_ids(workshop_client, "/requests")
+
+
+def list_map_workshop_ids(client):
+    return list_item_ids(client, "/workshops", **BERLIN)

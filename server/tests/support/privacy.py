@@ -1,4 +1,4 @@
-"""A marketplace in which each account has planted its own marker wherever it can write."""
+"""A marketplace in which each account has written its own marker to every field that it can."""
 
 from dataclasses import dataclass
 

@@ -4,12 +4,17 @@ from uuid import uuid4
 
 from tests.support.media import upload_photo
 
+CORSA = {"make": "Opel", "model": "Corsa", "year": 2020, "plate": "B OC 77", "mileageKm": 41_000}
 SERVICE_RECORD = {
     "date": "2026-08-02",
     "mileageKm": 84_000,
     "description": "Wiper blades",
     "amountCents": 2490,
 }
+
+
+def create_vehicle(client, **overrides):
+    return client.post("/vehicles", json=CORSA | overrides)
 
 
 def create_document(client, **overrides):

@@ -11,8 +11,3 @@ def invitee_client(create_workshop):
 @pytest.fixture
 def invitation_id(workshop_client, invitee_client):
     return create_invitation(workshop_client, invitee_client.email)
-
-
-@pytest.fixture
-def employee_client(create_workshop, workshop_client):
-    return create_workshop(workshop_id=workshop_client.workshop_id, name="Piotr Nowak")

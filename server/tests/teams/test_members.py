@@ -1,6 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 from tests.support.client import read_json
+from tests.support.concurrency import run_concurrently
 from tests.support.jobs import create_booked_job, create_job_with_status
 from tests.support.notifications import list_notifications
 from tests.support.teams import create_invitation, get_membership, get_team, remove_member
@@ -10,25 +11,25 @@ def list_member_values(client, field):
     return [member[field] for member in get_team(client)["members"]]
 
 
-def test_owner_sees_each_approval_status(workshop_client, create_workshop):
+def test_owner_sees_each_approval_status(workshop_client, create_employee):
     statuses = ["pending", "rejected", "suspended"]
     for status in statuses:
-        create_workshop(workshop_id=workshop_client.workshop_id, status=status)
+        create_employee(status=status)
 
     assert list_member_values(workshop_client, "status") == ["approved", *statuses]
 
 
 def test_owner_sees_who_waits_for_a_reviewer(
-    workshop_client, create_workshop, invitee_client, invitation_id
+    workshop_client, invitee_client, invitation_id, create_employee
 ):
-    create_workshop(workshop_id=workshop_client.workshop_id, status="pending")
+    create_employee(status="pending")
     invitee_client.post(f"/invitations/{invitation_id}/accept")
 
     assert list_member_values(workshop_client, "hasPendingApplication") == [False, True, False]
 
 
-def test_employee_sees_only_approved_colleagues(employee_client, create_workshop):
-    create_workshop(workshop_id=employee_client.workshop_id, status="rejected")
+def test_employee_sees_only_approved_colleagues(employee_client, create_employee):
+    create_employee(status="rejected")
 
     assert list_member_values(employee_client, "name") == ["Jonas Weber", "Piotr Nowak"]
 
@@ -74,9 +75,9 @@ def test_removed_mechanic_loses_access_to_jobs(workshop_client, employee_client,
 
 
 def test_application_of_a_removed_mechanic_leaves_the_queue(
-    workshop_client, create_workshop, reviewer_client
+    workshop_client, reviewer_client, create_employee
 ):
-    applicant_client = create_workshop(workshop_id=workshop_client.workshop_id, status="pending")
+    applicant_client = create_employee(status="pending")
 
     remove_member(workshop_client, applicant_client)
 
@@ -110,11 +111,12 @@ def test_removal_against_start_of_a_job_has_one_winner(
     job_id = create_booked_job(driver_client, workshop_client)
     member_id = get_membership(employee_client)["member"]["id"]
 
-    with ThreadPoolExecutor() as executor:
-        removal = executor.submit(workshop_client.delete, f"/members/{member_id}")
-        start = executor.submit(employee_client.post, f"/jobs/{job_id}/start-driving")
+    removal, start = run_concurrently(
+        partial(workshop_client.delete, f"/members/{member_id}"),
+        partial(employee_client.post, f"/jobs/{job_id}/start-driving"),
+    )
 
-    assert removal.result().is_success != start.result().is_success
+    assert removal.is_success != start.is_success
 
 
 def test_owner_is_told_when_a_mechanic_leaves(workshop_client, employee_client):
@@ -128,11 +130,7 @@ def test_owner_cannot_be_removed(workshop_client):
     assert remove_member(workshop_client, workshop_client).status_code == 404
 
 
-def test_employee_cannot_remove_a_colleague(employee_client, create_workshop):
-    colleague_client = create_workshop(workshop_id=employee_client.workshop_id)
+def test_employee_cannot_remove_a_colleague(employee_client, create_employee):
+    colleague_client = create_employee()
 
     assert remove_member(employee_client, colleague_client).status_code == 404
-
-
-def test_another_workshop_cannot_remove_a_mechanic(employee_client, create_workshop):
-    assert remove_member(create_workshop(), employee_client).status_code == 404

@@ -21,8 +21,7 @@ def test_job_is_not_tracked_before_or_after_the_drive(driver_client, workshop_cl
     assert list_tracked_job_ids(workshop_client) == []
 
 
-def test_job_is_not_tracked_for_a_colleague(driver_client, workshop_client, create_workshop):
-    colleague_client = create_workshop(workshop_id=workshop_client.workshop_id)
+def test_job_is_not_tracked_for_a_colleague(driver_client, workshop_client, employee_client):
     create_job_with_status(driver_client, workshop_client, "en_route")
 
-    assert list_tracked_job_ids(colleague_client) == []
+    assert list_tracked_job_ids(employee_client) == []

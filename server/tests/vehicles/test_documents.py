@@ -2,7 +2,7 @@ import pytest
 
 from pannio.vehicles import documents
 from tests.support.client import read_json
-from tests.support.media import upload_pdf, upload_photo
+from tests.support.media import upload_pdf
 from tests.support.vehicles import create_document
 
 # 40 days after the clock's start.
@@ -78,16 +78,6 @@ def test_deleted_document_leaves_list(driver_client):
     driver_client.delete(build_document_path(read_json(create_document(driver_client))))
 
     assert list_documents(driver_client) == []
-
-
-def test_upload_of_another_user_is_refused(driver_client, create_driver):
-    response = create_document(driver_client, mediaId=upload_photo(create_driver())["id"])
-
-    assert response.status_code == 404
-
-
-def test_other_driver_cannot_list_documents(driver_client, create_driver):
-    assert create_driver().get(f"/vehicles/{driver_client.vehicle_id}/documents").status_code == 404
 
 
 def test_document_is_not_reachable_through_another_vehicle(driver_client, create_driver):

@@ -2,12 +2,7 @@ import pytest
 
 from pannio.vehicles.service import MAX_VEHICLES_PER_DRIVER
 from tests.support.client import read_json
-
-CORSA = {"make": "Opel", "model": "Corsa", "year": 2020, "plate": "B OC 77", "mileageKm": 41_000}
-
-
-def create_vehicle(client, **overrides):
-    return client.post("/vehicles", json=CORSA | overrides)
+from tests.support.vehicles import CORSA, create_vehicle
 
 
 def list_default_vehicle_ids(client):
@@ -87,9 +82,3 @@ def test_vehicle_count_is_limited(driver_client):
         read_json(create_vehicle(driver_client, plate=f"B X {index}"))
 
     assert create_vehicle(driver_client).json()["code"] == "vehicle_limit_reached"
-
-
-def test_other_driver_cannot_delete_vehicle(driver_client, create_driver):
-    response = create_driver().delete(f"/vehicles/{driver_client.vehicle_id}")
-
-    assert response.status_code == 404
