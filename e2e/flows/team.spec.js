@@ -24,6 +24,7 @@ test('an invited mechanic sees requests from their approval until their removal'
   await addCertificate(mechanicPage, t, 'qualification');
   await pressButton(mechanicPage, 'Send for review');
   await expect(getVisibleText(mechanicPage, 'We are checking your documents')).toBeVisible();
+  await expect(getVisibleText(ownerPage, 'In review')).toBeVisible();
 
   const { applications } = await mechanic.api.get('/me/approval');
   await approveApplication(await createAccount('reviewer'), applications[0].id);

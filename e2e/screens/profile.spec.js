@@ -17,6 +17,11 @@ test('driver profile and deletion', async ({ createAccount, openApp, captureScre
   await openProfile(page, t);
   await captureScreen(page, 'profile');
 
+  await pressButton(page, new RegExp(driver.user.name));
+  await expect(getVisibleText(page, t('profile.changeName'))).toBeVisible();
+  await captureScreen(page, 'profile-name');
+  await pressButton(page, t('common.back'));
+
   await pressButton(page, t('profile.changePassword'));
   await pressButton(page, t('common.save'));
   await expect(getVisibleText(page, t('fieldErrors.password_too_short'))).toBeVisible();

@@ -42,6 +42,11 @@ test("an owner's settings and team", async ({ createAccount, openApp, captureScr
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'team-list');
 
+  await pressRow(page, 'maximilian.schwarzenberger');
+  await expect(getVisibleText(page, t('team.revokeInvitation'))).toBeVisible();
+  await captureScreen(page, 'team-invitation');
+  await pressButton(page, t('common.close'));
+
   await pressButton(page, t('team.removeMember', { name: names.approved }));
   await expect(getVisibleText(page, t('team.removeMessage'))).toBeVisible();
   await captureScreen(page, 'team-remove');

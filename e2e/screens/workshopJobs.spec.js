@@ -64,14 +64,20 @@ test('drive without location permission, then cancelled', async ({ openApp, capt
   await expect(getVisibleText(page, t('workshopJobs.sharing.inactive'))).toBeVisible();
   await captureScreen(page, 'workshop-drive-not-sharing');
 
+  await pressButton(page, t('common.back'));
+  await expect(getVisibleText(page, t('workshopJobs.home.noRequests'))).toBeVisible();
+  await captureScreen(page, 'workshop-home-not-sharing');
+  await pressRow(page, t('jobStatuses.en_route'));
+
   await pressButton(page, t('workshopJobs.drive.details'));
   await pressButton(page, t('workshopJobs.cancel.action'));
   await fillField(page, t('workshopJobs.cancel.reason'), 'Our van has broken down.');
   await captureScreen(page, 'workshop-job-cancel');
 
   await pressButton(page, t('workshopJobs.cancel.confirm'));
-  const title = getVisibleText(page, t('workshopJobs.stepTitles.cancelled_by_workshop'));
-  await title.scrollIntoViewIfNeeded();
+  await expect(
+    getVisibleText(page, t('workshopJobs.stepTitles.cancelled_by_workshop')),
+  ).toBeInViewport();
   await captureScreen(page, 'workshop-job-cancelled');
 });
 

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../i18n';
 import { colors, spacing } from '../theme/tokens';
 import { getDisplayName } from '../utils/names';
-import { formatInteger, formatKilometres, formatRating } from '../utils/numberFormat';
+import { formatKilometres } from '../utils/numberFormat';
 import { joinDetails } from '../utils/text';
+import { formatRatingSummary } from '../utils/workshopLabels';
 import { AppText, Avatar, Icon, IconTile, Row, Touchable } from './ui';
 
 /** A workshop's avatar, name, rating and distance. `right` sits outside the pressable area. */
@@ -11,9 +12,7 @@ export default function WorkshopIdentity({ workshop, distanceKm = null, right, s
   const { t } = useTranslation();
   const Container = onPress ? Touchable : View;
   const isRated = workshop.ratingCount > 0;
-  const rating = isRated
-    ? `${formatRating(workshop.ratingAvg)} (${formatInteger(workshop.ratingCount)})`
-    : t('jobs.newWorkshop');
+  const rating = isRated ? formatRatingSummary(workshop) : t('jobs.newWorkshop');
 
   if (!workshop.name) {
     return (

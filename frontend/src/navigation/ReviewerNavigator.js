@@ -10,7 +10,7 @@ import { sharedRoutes } from './sharedRoutes';
 
 const TABS = [
   { name: 'Workshops', component: WorkshopsScreen, titleKey: 'tabs.workshops', icon: 'business' },
-  { name: 'Disputes', component: DisputesScreen, titleKey: 'tabs.disputes', icon: 'scale' },
+  { name: 'Disputes', component: DisputesScreen, titleKey: 'tabs.disputes', icon: 'flag' },
   {
     name: 'Applications',
     component: ApplicationsScreen,

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from pannio.accounts.queries import list_reviewer_ids, lock_user
+from pannio.approvals.decision_log import APPLICATION_UPDATED_EVENT
 from pannio.approvals.errors import (
     ApplicationNotAllowedError,
     ApplicationPendingError,
@@ -16,6 +17,7 @@ from pannio.approvals.requirements import get_application_kind
 from pannio.approvals.schemas import BusinessDetails
 from pannio.approvals.snapshots import build_application, carry_over_verdicts, get_content_key
 from pannio.approvals.validation import resolve_details, validate_certificates
+from pannio.core.events import publish_event
 from pannio.core.local_time import get_local_date
 from pannio.core.rate_limits import RateLimit, enforce_rate_limit
 from pannio.media.models import MediaKind
@@ -52,6 +54,9 @@ def submit_application(
     session.flush()
     kind = f"{application.kind}_application_submitted"
     notify(session, list_reviewer_ids(session), kind, now, application_id=application.id)
+    if application.kind is ApplicationKind.MECHANIC:
+        # The owner's team list shows which mechanics are in review.
+        publish_event(session, [member.workshop.owner_id], APPLICATION_UPDATED_EVENT)
     return application
 
 

@@ -11,6 +11,7 @@ from tests.support.applications import (
 from tests.support.client import read_json
 from tests.support.jobs import create_job, submit_offer
 from tests.support.notifications import list_notification_kinds
+from tests.support.sockets import drain_events
 
 
 def get_member_status(client):
@@ -30,6 +31,17 @@ def test_owner_is_told_of_the_approval(create_employee, reviewer_client, worksho
     approve_application(reviewer_client, create_employee(status="pending").application_id)
 
     assert list_notification_kinds(workshop_client) == ["team_mechanic_approved"]
+
+
+def test_submission_is_announced_to_the_owner(runtime, create_employee, workshop_client):
+    employee = create_employee(status="rejected")
+    with workshop_client.connect_socket() as socket:
+        drain_events(runtime, workshop_client, socket)
+
+        create_renewal(employee, "qualification")
+
+        events = drain_events(runtime, workshop_client, socket)
+    assert [event["kind"] for event in events] == ["application_updated"]
 
 
 def test_rejection_affects_only_the_mechanic(create_employee, reviewer_client):

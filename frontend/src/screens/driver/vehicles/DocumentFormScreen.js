@@ -10,6 +10,7 @@ import {
   FormField,
   Screen,
 } from '../../../components/ui';
+import { useScrollToEnd } from '../../../hooks/useScrollToEnd';
 import { useUploads } from '../../../hooks/useUploads';
 import {
   useDeleteVehicleDocument,
@@ -35,18 +36,19 @@ export default function DocumentFormScreen({ navigation, route }) {
   const saveMutation = useSaveVehicleDocument(vehicleId, document?.id);
   const deleteMutation = useDeleteVehicleDocument(vehicleId, document?.id);
   const form = useForm({ defaultValues: buildFormValues(document) });
+  const { scrollRef, scrollToEnd } = useScrollToEnd();
   const { isDirty, isSubmitted } = form.formState;
   const [mediaId] = uploader.mediaIds;
   const hasChanges = isDirty || !uploader.isSettled || mediaId !== document?.media.id;
   const title = document ? t(`vehicleDocuments.kinds.${document.kind}`) : t('vehicleDocuments.add');
 
-  const saveDocument = form.handleSubmit(({ kind, expiresOn }) => {
+  function saveDocument({ kind, expiresOn }) {
     if (!mediaId) return;
     saveMutation.mutate(
       { kind, mediaId, expiresOn: expiresOn && formatIsoDate(expiresOn) },
       { onSuccess: () => navigation.goBack(), onError: (error) => applyFieldErrors(form, error) },
     );
-  });
+  }
 
   const footer = (hasChanges || !document) && (
     <>
@@ -55,13 +57,13 @@ export default function DocumentFormScreen({ navigation, route }) {
         label={t('common.save')}
         isBusy={saveMutation.isPending}
         isDisabled={!uploader.isSettled}
-        onPress={saveDocument}
+        onPress={form.handleSubmit(saveDocument, mediaId ? scrollToEnd : undefined)}
       />
     </>
   );
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={footer} scrollRef={scrollRef}>
       <DocumentFileField uploader={uploader} title={document && title} isSubmitted={isSubmitted} />
       <FormField
         as={ChipGroup}

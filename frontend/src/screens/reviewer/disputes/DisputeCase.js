@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import DisputeDecisionCard from '../../../components/job/DisputeDecisionCard';
 import DisputeStatementsCard from '../../../components/job/DisputeStatementsCard';
 import JobStatusBadge from '../../../components/job/JobStatusBadge';
 import { Button, ListRow, Screen } from '../../../components/ui';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useScrollToEnd } from '../../../hooks/useScrollToEnd';
 import { useTranslation } from '../../../i18n';
 import { formatTimeAgo } from '../../../utils/dateFormat';
 import { getJobTitle } from '../../../utils/jobLabels';
@@ -21,14 +21,11 @@ export default function DisputeCase({ job, dispute, onRefresh }) {
   const navigation = useNavigation();
   const decisionForm = useForm({ defaultValues: { outcome: null, refund: '' } });
   const confirmation = useDisclosure();
-  const scrollRef = useRef(null);
+  const { scrollRef, scrollToEnd } = useScrollToEnd();
   const isOpen = dispute.status === 'open';
   const photos = [...job.media, ...job.completionPhotos].filter(({ kind }) => kind === 'photo');
 
-  function confirmDecision() {
-    const scrollToFields = () => scrollRef.current.scrollToEnd({ animated: false });
-    return decisionForm.handleSubmit(confirmation.onOpen, scrollToFields)();
-  }
+  const confirmDecision = decisionForm.handleSubmit(confirmation.onOpen, scrollToEnd);
 
   const footer = isOpen && (
     <>

@@ -39,7 +39,7 @@ export default function DisputesScreen({ navigation }) {
         )}
         empty={
           <EmptyState
-            icon="scale"
+            icon="flag"
             title={t(`disputeQueue.emptyTitles.${status}`)}
             message={t(`disputeQueue.emptyMessages.${status}`)}
           />

@@ -2,7 +2,7 @@
 const ICON_RULES = [
   [/^emergency_/, 'warning', 'error'],
   [/^chat_/, 'chatbubble', 'primary'],
-  [/^dispute_|_escalated$/, 'scale', 'warning'],
+  [/^dispute_|_escalated$/, 'flag', 'warning'],
   [/_(rejected|suspended|approval_expired)$/, 'alert-circle', 'error'],
   [/_(approved|reinstated)$/, 'shield-checkmark', 'success'],
   [/_(accepted|marked_done|confirmed)$/, 'checkmark-circle', 'success'],

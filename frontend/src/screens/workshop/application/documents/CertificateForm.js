@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import DocumentFileField from '../../../../components/media/DocumentFileField';
 import { Button, DiscardGuard, Notice, Screen } from '../../../../components/ui';
+import { useScrollToEnd } from '../../../../hooks/useScrollToEnd';
 import { useUploads } from '../../../../hooks/useUploads';
 import { useTranslation } from '../../../../i18n';
 import { formatIsoDate } from '../../../../utils/dateFormat';
@@ -30,7 +31,9 @@ export default function CertificateForm({
   const certificate = values.certificates[index];
   const form = useForm({ defaultValues: buildFormValues(certificate, needsNewDates) });
   const uploader = useUploads({ initialMedia: media ? [media] : [] });
+  const { scrollRef, scrollToEnd } = useScrollToEnd();
   const { isDirty, isSubmitted } = form.formState;
+  const hasFile = uploader.media.length > 0;
   const hasNewFile = uploader.uploads.some((upload) => upload.key !== media?.id);
   const replacement = useMutation({ mutationFn: replaceCertificate });
 
@@ -45,8 +48,8 @@ export default function CertificateForm({
     updateDraft({ values: { certificates } });
   }
 
-  const saveCertificate = form.handleSubmit((fields) => {
-    if (uploader.media.length === 0) return;
+  function saveCertificate(fields) {
+    if (!hasFile) return;
     const newCertificate = buildCertificateValues({
       kind,
       title: fields.title.trim(),
@@ -55,20 +58,25 @@ export default function CertificateForm({
       media: uploader.media[0],
     });
     replacement.mutate([newCertificate]);
-  });
+  }
 
   const footer = (
     <Button
       label={t('common.save')}
       isDisabled={!uploader.isSettled}
       isBusy={!replacement.isIdle}
-      onPress={saveCertificate}
+      onPress={form.handleSubmit(saveCertificate, hasFile ? scrollToEnd : undefined)}
     />
   );
 
   return (
-    <Screen title={title} subtitle={t(`application.documentNames.${kind}`)} footer={footer}>
-      <Notice tone="neutral" message={t(`application.documentHints.${kind}`)} />
+    <Screen
+      title={title}
+      subtitle={t(`application.documentNames.${kind}`)}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      {!hasFile && <Notice tone="neutral" message={t(`application.documentHints.${kind}`)} />}
       <DocumentFileField title={title} uploader={uploader} isSubmitted={isSubmitted} />
       <CertificateFields control={form.control} requirement={requirement} />
       {certificate && !isRequired && (

@@ -2,22 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import CertificateRow from '../../../../components/certificates/CertificateRow';
 import RejectionNotice from '../../../../components/certificates/RejectionNotice';
-import { Badge, Button, Column, Notice } from '../../../../components/ui';
+import { Button, Column, Notice } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { spacing } from '../../../../theme/tokens';
 import { CERTIFICATE_ICONS, getCertificateTitle } from '../../../../utils/certificateLabels';
-
-function buildRowProps({ kind, media, fileName, verdict, isUnsent, isFileDeleted, isExpired }, t) {
-  const rowProps = {};
-  if (!media) rowProps.icon = CERTIFICATE_ICONS[kind];
-  if (isUnsent || verdict === 'rejected') rowProps.subtitle = fileName ?? media.fileName;
-  if (isExpired) return rowProps;
-  if (isUnsent)
-    rowProps.right = !isFileDeleted && <Badge icon="checkmark" label={t('application.ready')} />;
-  if (verdict === 'pending')
-    rowProps.right = <Badge tone="warning" label={t('approval.unchecked')} />;
-  return rowProps;
-}
+import DocumentBadge from './DocumentBadge';
 
 /** A document with its verdict and, where it needs one, the reason and the way to replace it. */
 export default function DocumentSlotRow({ slot, isEditable }) {
@@ -41,7 +30,11 @@ export default function DocumentSlotRow({ slot, isEditable }) {
     <>
       <CertificateRow
         certificate={certificate}
-        {...buildRowProps(certificate, t)}
+        icon={media ? undefined : CERTIFICATE_ICONS[certificate.kind]}
+        {...((certificate.isUnsent || isRejected) && {
+          subtitle: certificate.fileName ?? media.fileName,
+        })}
+        right={!certificate.isFileDeleted && <DocumentBadge certificate={certificate} />}
         onPress={isEditable ? () => openForm({ media }) : openViewer}
       />
       {(isRejected || needsNewFile) && (

@@ -7,6 +7,7 @@ import {
   Notice,
   Screen,
 } from '../../../../components/ui';
+import { useScrollToEnd } from '../../../../hooks/useScrollToEnd';
 import { useSubmitOffer } from '../../../../hooks/workshopJobHooks';
 import { useTranslation } from '../../../../i18n';
 import { showToast } from '../../../../stores/toastStore';
@@ -27,6 +28,7 @@ const MAX_NOTE_LENGTH = 120;
 export default function OfferForm({ job, onSent }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: buildFormValues(job) });
+  const { scrollRef, scrollToEnd } = useScrollToEnd();
   const previousOffer = job.offers.at(-1);
   const mutation = useSubmitOffer(job.id, {
     onSuccess() {
@@ -35,18 +37,27 @@ export default function OfferForm({ job, onSent }) {
     },
   });
 
-  const sendOffer = form.handleSubmit((values) =>
+  function sendOffer(values) {
     mutation.mutate(buildOfferRequest(job, values), {
       onSuccess: onSent,
       onError: (error) => applyFieldErrors(form, error),
-    }),
-  );
+    });
+  }
+
+  function revealErrors(errors) {
+    // An invalid amount takes the focus, which reveals it.
+    if (!errors.partsCents && !errors.labourCents) scrollToEnd();
+  }
 
   const footer = (
     <>
       <ErrorNotice error={mutation.error} />
       <FooterNote>{t(`workshopJobs.offerTerms.${job.type}`)}</FooterNote>
-      <SendOfferButton control={form.control} isBusy={mutation.isPending} onPress={sendOffer} />
+      <SendOfferButton
+        control={form.control}
+        isBusy={mutation.isPending}
+        onPress={form.handleSubmit(sendOffer, revealErrors)}
+      />
     </>
   );
 
