@@ -130,3 +130,18 @@ test('a service request reaches a workshop 20 km away', async ({
 
   await expect(getVisibleText(page, '1 workshop has your request')).toBeVisible();
 });
+
+test('a coarse position asks the driver to place the pin', async ({
+  createAccount,
+  openApp,
+  origin,
+}) => {
+  const geolocation = { latitude: origin.lat, longitude: origin.lng, accuracy: 2_000 };
+  const page = await openApp(await createAccount('driver'), {
+    beforeLoad: (newPage) => newPage.context().setGeolocation(geolocation),
+  });
+
+  await pressAndWaitForRequest(page, 'Breakdown help');
+
+  await expect(getVisibleText(page, 'Your position is approximate.')).toBeVisible();
+});

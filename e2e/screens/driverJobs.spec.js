@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import {
+  failRequests,
+  getVisibleText,
+  openTab,
+  pressButton,
+  stallRequests,
+} from '../support/actions';
 import { buildMessagesPath, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import {
@@ -39,7 +45,15 @@ test('job from booking to completion', async ({ createAccount, openApp, captureS
   await pressButton(page, t('tracking.jobDetails'));
   await captureScreen(page, 'job-en-route');
 
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, t('common.offlineMessage'))).toBeVisible();
+  await captureScreen(page, 'job-offline');
+
   await pressButton(page, t('job.track'));
+  await expect(page.getByTestId('marker-mechanic')).toBeVisible();
+  await captureScreen(page, 'tracking-offline');
+
+  await page.context().setOffline(false);
   await workshop.api.post(`/jobs/${job.id}/start-work`);
   await expect(getVisibleText(page, t('tracking.arrivedTitle'))).toBeVisible();
   await captureScreen(page, 'tracking-arrived');
@@ -115,4 +129,19 @@ test('job that cannot be loaded', async ({ createAccount, openApp, captureScreen
   const page = await openApp(await createAccount('driver'), startFromPush({ jobId: randomUUID() }));
   await expect(getVisibleText(page, t('errors.not_found'))).toBeVisible();
   await captureScreen(page, 'job-error');
+});
+
+test('job lists that are loading or fail', async ({ createAccount, openApp, captureScreen, t }) => {
+  const page = await openApp(await createAccount('driver'), {
+    beforeLoad: async (newPage) => {
+      await stallRequests(newPage, '/jobs?group=active*');
+      await failRequests(newPage, '/jobs?group=past*');
+    },
+  });
+  await openTab(page, t('tabs.jobs'));
+  await captureScreen(page, 'jobs-loading');
+
+  await openTab(page, t('myJobs.groups.past'));
+  await expect(getVisibleText(page, t('errors.internal_error'))).toBeVisible();
+  await captureScreen(page, 'jobs-error');
 });

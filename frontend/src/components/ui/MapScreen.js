@@ -22,15 +22,17 @@ export default function MapScreen({ map, controls, footer, children }) {
   return (
     <View style={styles.screen}>
       <View style={styles.map}>{map}</View>
-      <Column gap="sm" style={[styles.overlay, { top: insets.top + spacing.md }]}>
-        <Row gap="sm" justify="space-between" style={styles.controls}>
-          {controls}
-        </Row>
-        <OfflineBanner style={styles.banner} />
-      </Column>
+      <Row
+        gap="sm"
+        justify="space-between"
+        style={[styles.controls, { top: insets.top + spacing.md }]}
+      >
+        {controls}
+      </Row>
       <View style={[styles.sheet, { paddingBottom: bottomInset }]}>
         <SheetHandle />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <OfflineBanner style={styles.banner} />
           {children}
         </ScrollView>
         {footer && <Column style={styles.footer}>{footer}</Column>}
@@ -42,8 +44,12 @@ export default function MapScreen({ map, controls, footer, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   map: { flex: 1, marginBottom: -radius.sheet },
-  overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
-  controls: { pointerEvents: 'box-none' },
+  controls: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
   banner: { borderRadius: radius.field },
   sheet: {
     maxHeight: '72%',

@@ -6,6 +6,7 @@ import { useJob } from '../../../../hooks/jobHooks';
 import { useStatusAnnouncement } from '../../../../hooks/useStatusAnnouncement';
 import { useTranslation } from '../../../../i18n';
 import PingStatus from './PingStatus';
+import TrackingActions from './TrackingActions';
 import TrackingEta from './TrackingEta';
 import TrackingSummary from './TrackingSummary';
 
@@ -32,6 +33,7 @@ export default function LiveTrackingScreen({ navigation, route }) {
   return (
     <MapScreen
       map={<TrackingMap job={job} />}
+      footer={<TrackingActions job={job} onOpenJob={openJob} />}
       controls={
         <>
           <BackButton isFloating />
@@ -40,7 +42,7 @@ export default function LiveTrackingScreen({ navigation, route }) {
       }
     >
       <TrackingEta job={job} />
-      <TrackingSummary job={job} onOpenJob={openJob} />
+      <TrackingSummary job={job} />
     </MapScreen>
   );
 }

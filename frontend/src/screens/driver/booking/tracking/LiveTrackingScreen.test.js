@@ -4,6 +4,7 @@ import { buildBookedJob, buildTimestamp } from '../../../../../test/builders/job
 import { mockApi } from '../../../../../test/mockApi';
 import { renderScreen } from '../../../../../test/renderScreen';
 import { queryKeys } from '../../../../hooks/queryKeys';
+import { useConnectionStore } from '../../../../stores/connectionStore';
 import LiveTrackingScreen from './LiveTrackingScreen';
 
 jest.mock('./PingStatus', () => mockWithProfiler('./PingStatus'));
@@ -103,4 +104,13 @@ test('returns to the job when the workshop has cancelled', async () => {
   const { onNavigate } = await renderTracking(null, { status: 'cancelled' });
 
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Job', { jobId: 'job-1' }));
+});
+
+test('does not call a position live while offline', async () => {
+  await renderTracking(buildPing());
+  await screen.findByText('Live');
+
+  await act(() => useConnectionStore.setState({ isDeviceOnline: false }));
+
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
 });

@@ -1,13 +1,11 @@
-import { StyleSheet } from 'react-native';
-import ChatButton from '../../../../components/chat/ChatButton';
-import { Button, Notice, Row } from '../../../../components/ui';
+import { Notice } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { formatCents } from '../../../../utils/numberFormat';
 import BookedWorkshopRow from '../BookedWorkshopRow';
 import TrackingProgress from './TrackingProgress';
 
 /** The part of the tracking sheet that does not depend on the mechanic's position. */
-export default function TrackingSummary({ job, onOpenJob }) {
+export default function TrackingSummary({ job }) {
   const { t } = useTranslation();
   return (
     <>
@@ -19,18 +17,6 @@ export default function TrackingSummary({ job, onOpenJob }) {
         title={t('tracking.heldTitle', { amount: formatCents(job.payment.amountCents) })}
         message={t('tracking.heldMessage')}
       />
-      <Row wrap gap="sm" align="stretch">
-        <Button
-          variant="secondary"
-          flex={1}
-          label={t('tracking.jobDetails')}
-          style={styles.button}
-          onPress={onOpenJob}
-        />
-        <ChatButton flex={1} jobId={job.id} workshopId={job.workshop.id} style={styles.button} />
-      </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { minWidth: '45%' } });
