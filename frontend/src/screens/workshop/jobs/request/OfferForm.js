@@ -62,7 +62,7 @@ export default function OfferForm({ job, onSent }) {
   );
 
   return (
-    <Screen header={<RequestHeader job={job} />} footer={footer}>
+    <Screen header={<RequestHeader job={job} />} footer={footer} scrollRef={scrollRef}>
       {previousOffer && (
         <Notice
           message={t(`workshopJobs.previousOffer.${previousOffer.status}`, {
