@@ -35,10 +35,11 @@ def generate_cases(request, mode):
 def merge_values(request, case):
     """Return the generated values with the sample's ids, since a random id only gives a 404."""
     values = request.values | {"query": request.values["query"] | (case.query or {})}
-    if case.media_type != "application/json" or isinstance(case.body, bytes):
+    if case.media_type != "application/json":
         return values
     if not isinstance(case.body, dict):
-        return values | {"body": case.body}
+        is_json_value = isinstance(case.body, list | str | int | float)
+        return values | {"body": case.body if is_json_value else None}
     fields = request.operation.fields
     id_names = {field.keys[1] for field in fields if field.schema.get("format") == "uuid"}
     generated_body = {name: value for name, value in case.body.items() if name not in id_names}
