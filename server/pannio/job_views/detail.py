@@ -68,6 +68,7 @@ def add_dispatch_fields(session: Session, detail: JobDetail, job: Job) -> None:
     recipient_count = select(func.count()).where(JobRecipient.job_id == job.id)
     if job.status is JobStatus.REQUESTED:
         recipient_count = recipient_count.where(JobRecipient.is_open)
+    detail.expires_at = job.expires_at
     detail.radius_km = job.radius_km
     detail.notified_workshop_count = session.scalar(recipient_count)
     if Action.WIDEN_RADIUS in detail.allowed_actions:

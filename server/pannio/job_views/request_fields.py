@@ -4,7 +4,7 @@ from typing import Any
 from pannio.core.distance import compute_distance_km
 from pannio.job_views.schemas import JobVehicle
 from pannio.jobs.deadlines import has_timed_out
-from pannio.jobs.models import Job, JobStatus
+from pannio.jobs.models import Job, JobStatus, JobType
 from pannio.workshops.models import Workshop
 
 
@@ -26,7 +26,8 @@ def build_request_fields(job: Job, now: datetime) -> dict[str, Any]:
         "window_start": job.window_start,
         "window_end": job.window_end,
         "created_at": job.created_at,
-        "expires_at": job.expires_at,
+        # A service request lasts as long as its offers, so its expiry would reveal a competitor's.
+        "expires_at": job.expires_at if job.type is JobType.EMERGENCY else None,
     }
 
 

@@ -32,7 +32,9 @@ class JobRequestFields(ApiModel):
     window_start: datetime | None
     window_end: datetime | None
     created_at: datetime
-    expires_at: datetime | None
+    expires_at: datetime | None = Field(
+        description="For a service request, only the driver's job detail has it."
+    )
 
 
 class RequestSummary(JobRequestFields):

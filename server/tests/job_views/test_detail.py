@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.client import read_json
 from tests.support.jobs import (
+    SERVICE_FIELDS,
     accept_offer,
     build_position,
     create_booked_job,
@@ -38,6 +39,12 @@ def test_request_shows_distance_in_whole_kilometres(driver_client, workshop_clie
     job_id = create_job(driver_client, **build_position(2.4))
 
     assert get_job(workshop_client, job_id)["distanceKm"] == 2
+
+
+def test_service_request_hides_its_expiry_from_workshops(driver_client, workshop_client):
+    job_id = create_job(driver_client, **SERVICE_FIELDS)
+
+    assert get_job(workshop_client, job_id)["expiresAt"] is None
 
 
 def test_own_offer_reveals_no_exact_distance(driver_client, workshop_client):

@@ -30,7 +30,9 @@ export default function WorkshopHomeScreen() {
 
   function buildSections() {
     // Saved data can be days old, so it is filtered again by the current time.
-    const openRequests = requests.data.filter(({ expiresAt }) => Date.parse(expiresAt) > nowMs);
+    const openRequests = requests.data.filter(
+      ({ expiresAt }) => !expiresAt || Date.parse(expiresAt) > nowMs,
+    );
     const sections = [
       {
         key: 'running',
