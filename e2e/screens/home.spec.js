@@ -47,6 +47,10 @@ test('home with a map', async ({ createAccount, openApp, captureScreen, origin, 
 test('home without location or vehicle', async ({ createAccount, openApp, captureScreen, t }) => {
   const driver = await createAccount('driver', { hasVehicle: false });
   const page = await openApp(driver, { hasLocation: false });
+  await expect(getVisibleText(page, t('location.title'))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('home.breakdownHelp') })).toBeInViewport({
+    ratio: 1,
+  });
   await pressButton(page, t('home.breakdownHelp'));
   await expect(getVisibleText(page, t('errors.position_required'))).toBeVisible();
   await captureScreen(page, 'home-position-required');

@@ -58,6 +58,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -1,12 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Card, Column, Icon, Row } from '../../../components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  Icon,
+  ListCard,
+  ListRow,
+  Row,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors } from '../../../theme/tokens';
 
-export default function AddVehicleCard() {
+export default function AddVehicleCard({ isCompact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openVehicleForm = () => navigation.navigate('VehicleForm');
+
+  if (isCompact) {
+    return (
+      <ListCard variant="tinted">
+        <ListRow
+          icon="car-sport"
+          tone="brand"
+          title={t('vehicles.add')}
+          onPress={openVehicleForm}
+        />
+      </ListCard>
+    );
+  }
   return (
     <Card variant="tinted">
       <Row>
@@ -24,7 +47,7 @@ export default function AddVehicleCard() {
             icon="add"
             label={t('vehicles.add')}
             style={styles.button}
-            onPress={() => navigation.navigate('VehicleForm')}
+            onPress={openVehicleForm}
           />
         </Column>
         <Icon name="car-sport" size={80} color={colors.tintBorder} />

@@ -60,7 +60,7 @@ export default function HomeScreen({ navigation }) {
   const content = (
     <>
       <ActiveJobCard />
-      {needsVehicle && <AddVehicleCard />}
+      {needsVehicle && <AddVehicleCard isCompact={isCompact} />}
       {isCompact && serviceButton}
     </>
   );
