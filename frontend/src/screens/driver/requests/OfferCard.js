@@ -49,7 +49,7 @@ export default function OfferCard({ offer, badges, nowMs, canAccept }) {
           </AppText>
         </Row>
       </Column>
-      <Row wrap gap="sm">
+      <Row wrap={!chatButtonProps.isIcon} gap="sm">
         <ChatButton jobId={jobId} workshopId={workshopId} {...chatButtonProps} />
         {canAccept && (
           <Button
