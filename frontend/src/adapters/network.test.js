@@ -1,7 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { subscribeToNetwork } from './network';
 
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 
 test.each([
   [true, true],

@@ -9,6 +9,9 @@ test('passes the link in the field that the platform reads', async () => {
   await shareLink({ message: 'Spreetal', url: URL });
 
   expect(Share.share).toHaveBeenCalledWith(
-    Platform.select({ ios: { message: 'Spreetal', url: URL }, android: { message: `Spreetal ${URL}` } }),
+    Platform.select({
+      ios: { message: 'Spreetal', url: URL },
+      android: { message: `Spreetal ${URL}` },
+    }),
   );
 });

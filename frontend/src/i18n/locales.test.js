@@ -7,7 +7,12 @@ import pl from './locales/pl';
 import tr from './locales/tr';
 
 const PLURAL_SUFFIX = /\.(zero|one|few|many|other)$/;
-const PLURAL_FORMS = { de: ['one', 'other'], en: ['one', 'other'], pl: ['one', 'few', 'many'], tr: ['one', 'other'] };
+const PLURAL_FORMS = {
+  de: ['one', 'other'],
+  en: ['one', 'other'],
+  pl: ['one', 'few', 'many'],
+  tr: ['one', 'other'],
+};
 
 function flattenTree(tree, prefix = '') {
   return Object.entries(tree).flatMap(([name, value]) =>
@@ -21,7 +26,9 @@ const ENTRIES = Object.fromEntries(
     catalogues.flatMap((catalogue) => flattenTree(catalogue)),
   ]),
 );
-const PLURAL_KEYS = ENTRIES.en.filter(([key]) => key.endsWith('.one')).map(([key]) => key.replace(PLURAL_SUFFIX, ''));
+const PLURAL_KEYS = ENTRIES.en
+  .filter(([key]) => key.endsWith('.one'))
+  .map(([key]) => key.replace(PLURAL_SUFFIX, ''));
 
 function getBaseKey(key) {
   const parentKey = key.replace(PLURAL_SUFFIX, '');
@@ -35,7 +42,9 @@ function listKeys(language) {
 /** Returns "key: placeholder" pairs. A plural form may spell out its `count`. */
 function listPlaceholders(language) {
   const pairs = ENTRIES[language].map(([key, text]) => {
-    const names = (text.match(/%\{\w+\}/g) ?? []).filter((name) => name !== '%{count}' || getBaseKey(key) === key);
+    const names = (text.match(/%\{\w+\}/g) ?? []).filter(
+      (name) => name !== '%{count}' || getBaseKey(key) === key,
+    );
     return `${getBaseKey(key)}: ${[...new Set(names)].sort()}`;
   });
   return [...new Set(pairs)].sort();
@@ -68,7 +77,9 @@ describe.each(Object.keys(ENTRIES))('%s', (language) => {
   const keys = ENTRIES[language].map(([key]) => key);
 
   test('has every plural form', () => {
-    const expectedKeys = PLURAL_KEYS.flatMap((key) => PLURAL_FORMS[language].map((form) => `${key}.${form}`));
+    const expectedKeys = PLURAL_KEYS.flatMap((key) =>
+      PLURAL_FORMS[language].map((form) => `${key}.${form}`),
+    );
 
     expect(expectedKeys.filter((key) => !keys.includes(key))).toEqual([]);
   });

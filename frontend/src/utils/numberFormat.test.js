@@ -13,8 +13,11 @@ test.each([
   expect(formatCents(1_234_567)).toBe(expectedText);
 });
 
-test.each(['de', 'en', 'pl', 'tr'])('writes an amount field that parses again in %s', async (language) => {
-  await setLanguage(language);
+test.each(['de', 'en', 'pl', 'tr'])(
+  'writes an amount field that parses again in %s',
+  async (language) => {
+    await setLanguage(language);
 
-  expect(parseCents(formatCentsInput(123_400))).toEqual({ value: 123_400 });
-});
+    expect(parseCents(formatCentsInput(123_400))).toEqual({ value: 123_400 });
+  },
+);

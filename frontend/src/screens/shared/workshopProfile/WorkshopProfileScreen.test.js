@@ -14,7 +14,13 @@ const PROFILE = buildWorkshop({
   services: ['brakes'],
   approvedAt: '2026-11-12T12:00:00Z',
   certificates: [
-    { id: 'certificate-1', kind: 'liability_insurance', title: '', issuedOn: '2026-01-01', expiresOn: '2027-12-31' },
+    {
+      id: 'certificate-1',
+      kind: 'liability_insurance',
+      title: '',
+      issuedOn: '2026-01-01',
+      expiresOn: '2027-12-31',
+    },
   ],
   completedJobCount: 214,
   mechanicCount: 3,
@@ -68,14 +74,17 @@ test("shares the server's URL", async () => {
   });
 });
 
-test.each(['unknown', 'malformed', '..', ''])('has no workshop for the id "%s"', async (workshopId) => {
-  mockApi.onGet('/workshops/unknown').reply(404, { code: 'not_found' });
-  mockApi.onGet('/workshops/malformed').reply(422, { code: 'validation_failed' });
+test.each(['unknown', 'malformed', '..', ''])(
+  'has no workshop for the id "%s"',
+  async (workshopId) => {
+    mockApi.onGet('/workshops/unknown').reply(404, { code: 'not_found' });
+    mockApi.onGet('/workshops/malformed').reply(422, { code: 'validation_failed' });
 
-  await renderProfile({ workshopId });
+    await renderProfile({ workshopId });
 
-  expect(await screen.findByText('Workshop not available')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Workshop not available')).toBeOnTheScreen();
+  },
+);
 
 test('hides a cached profile once the workshop is suspended', async () => {
   const { queryClient } = await renderProfile();
