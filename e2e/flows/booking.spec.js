@@ -2,7 +2,7 @@ import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { startInChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { createEmergency, createJobWithStatus, sendOffer } from '../support/jobs';
-import { DECLINED_CARD_NUMBER, payWithCard } from '../support/payment';
+import { DECLINED_CARD_NUMBER, payWithCard, SLOW_CARD_NUMBER } from '../support/payment';
 import { startFromPush } from '../support/push';
 import { sendPing } from '../support/tracking';
 
@@ -46,6 +46,19 @@ test('a declined card shows the reason and leaves the offer open', async ({
     status: 'requested',
     offers: [{ status: 'open' }],
   });
+});
+
+test('a slow card times out and leaves the offer open', async ({ createAccount, openApp, t }) => {
+  const driver = await createAccount('driver');
+  const workshop = await createAccount('workshop');
+  const { jobId } = await sendOffer(workshop, await createEmergency(driver));
+  const page = await openApp(driver, startFromPush({ jobId }));
+  await pressButton(page, 'Accept €100.00');
+
+  await payWithCard(page, t, SLOW_CARD_NUMBER);
+
+  await expect(page.getByRole('alert')).toContainText("didn't answer in time", { timeout: 40_000 });
+  expect(await driver.api.get(`/jobs/${jobId}`)).toMatchObject({ offers: [{ status: 'open' }] });
 });
 
 test('paying from the chat leaves no way back to the card form', async ({

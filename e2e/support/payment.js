@@ -2,6 +2,7 @@ import { fillField, pressButton } from './actions';
 
 const APPROVED_CARD_NUMBER = '4242 4242 4242 4242';
 export const DECLINED_CARD_NUMBER = '4000 0000 0000 0002';
+export const SLOW_CARD_NUMBER = '4000 0000 0000 0077';
 
 /** Presses the button whose label is the translation `key` with any amount. */
 export function pressAmountButton(page, t, key) {

@@ -30,7 +30,12 @@ export default function HomeScreen({ navigation }) {
   const needsVehicle = vehicles?.length === 0;
   const needsPostcode = ['denied', 'unavailable'].includes(device.status);
   const getPostcode = () => (needsPostcode ? form.getValues('postcode') : '');
-  const emergency = useEmergencyRequest({ device, getPostcode, needsVehicle });
+  const emergency = useEmergencyRequest({
+    device,
+    getPostcode,
+    needsVehicle,
+    onPositionMissing: () => form.setFocus('postcode'),
+  });
 
   function clearRequestError() {
     if (emergency.isError) emergency.reset();

@@ -19,7 +19,7 @@ async function resolveLocation(device, postcode) {
  * The mutation behind "Breakdown help". It takes a vehicle id, and uses the postcode unless that is
  * empty. With `needsVehicle` it opens the vehicle form instead, and sends when that returns.
  */
-export function useEmergencyRequest({ device, getPostcode, needsVehicle }) {
+export function useEmergencyRequest({ device, getPostcode, needsVehicle, onPositionMissing }) {
   const navigation = useNavigation();
   const savedVehicleId = useRoute().params?.emergencyVehicleId;
 
@@ -32,6 +32,7 @@ export function useEmergencyRequest({ device, getPostcode, needsVehicle }) {
     },
     onCreated: (job) => navigation.navigate('Job', { jobId: job.id }),
     onError({ code }) {
+      if (code === POSITION_REQUIRED) onPositionMissing();
       if (code === VEHICLE_REQUIRED) navigation.navigate('VehicleForm', { isForEmergency: true });
     },
   });
