@@ -35,6 +35,8 @@ UVICORN_OPTIONS: dict[str, Any] = {
     # Longer than the payment timeout, so that a shutdown lets an acceptance finish.
     "timeout_graceful_shutdown": 25,
     "ws_max_size": 1024,
+    # Heartbeats keep a connection open, so protocol pings only have to find dead clients.
+    "ws_ping_interval": 60,
     # Compression doubles the memory of an idle socket, and events are small.
     "ws_per_message_deflate": False,
 }

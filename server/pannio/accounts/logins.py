@@ -1,8 +1,9 @@
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from pannio.accounts.models import Login, Role, User
@@ -16,11 +17,17 @@ TOKEN_ALGORITHM = "HS256"
 LOGIN_TTL = timedelta(days=365)
 REVIEWER_LOGIN_TTL = timedelta(hours=12)
 
-SELECT_LOGIN = select(Login).where(Login.id == bindparam("id"))
+IS_VALID_LOGIN = and_(Login.id == bindparam("login_id"), Login.expires_at > bindparam("now"))
+SELECT_LOGIN = select(Login).where(IS_VALID_LOGIN)
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return parse_signing_key(settings.secret_key.get_secret_value())
+
+
+@cache
+def parse_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
 
 
 def create_login(session: Session, settings: Settings, user: User, now: datetime) -> str:
@@ -32,13 +39,22 @@ def create_login(session: Session, settings: Settings, user: User, now: datetime
     return jwt.encode({"jti": str(login.id)}, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, settings: Settings, token: str, now: datetime) -> Login:
+def decode_login_id(settings: Settings, token: str) -> UUID:
+    """Verify the signature only. `IS_VALID_LOGIN` decides whether the login still counts."""
     try:
         claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("bearer token is invalid") from error
-    login = session.scalar(SELECT_LOGIN, {"id": UUID(claims["jti"])})
-    if login is None or login.expires_at <= now:
+    return UUID(claims["jti"])
+
+
+def authenticate_token(session: Session, settings: Settings, token: str, now: datetime) -> Login:
+    return get_valid_login(session, decode_login_id(settings, token), now)
+
+
+def get_valid_login(session: Session, login_id: UUID, now: datetime) -> Login:
+    login = session.scalar(SELECT_LOGIN, {"login_id": login_id, "now": now})
+    if login is None:
         raise UnauthenticatedError("bearer token is revoked or expired")
     return login
 

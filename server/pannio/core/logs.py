@@ -1,6 +1,7 @@
 """JSON logs that hold no token, code, card data or position."""
 
 import logging
+import sys
 import time
 import traceback
 from typing import Any
@@ -31,8 +32,9 @@ def configure_logging() -> None:
         structlog.processors.ExceptionRenderer(format_exception),
     ]
     structlog.configure(
-        processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
-        logger_factory=structlog.stdlib.LoggerFactory(),
+        processors=[*shared_processors, structlog.processors.JSONRenderer()],
+        wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler()
@@ -42,7 +44,6 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
-    logging.getLogger("pannio").setLevel(logging.INFO)
 
 
 class RequestLogMiddleware:

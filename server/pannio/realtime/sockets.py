@@ -18,11 +18,12 @@ async def serve_socket(websocket: WebSocket, subscription: Subscription) -> None
     """Return when the client disconnects or stops reading, or `subscription` is closed."""
     tasks = [
         asyncio.create_task(send_frames(websocket, subscription.frames)),
+        asyncio.create_task(enqueue_heartbeats(subscription)),
         asyncio.create_task(discard_client_frames(websocket)),
     ]
     stop_conditions: list[asyncio.Future[Any]] = [*tasks, subscription.close_code]
     try:
-        await send_heartbeats_until(stop_conditions, subscription)
+        await asyncio.wait(stop_conditions, return_when=asyncio.FIRST_COMPLETED)
         is_connected = not any(task.done() for task in tasks)
     finally:
         for task in tasks:
@@ -41,15 +42,9 @@ async def send_frames(websocket: WebSocket, frames: asyncio.Queue[str]) -> None:
                 await websocket.send_text(frame)
 
 
-async def send_heartbeats_until(
-    stop_conditions: list[asyncio.Future[Any]], subscription: Subscription
-) -> None:
+async def enqueue_heartbeats(subscription: Subscription) -> None:
     while True:
-        done, _pending = await asyncio.wait(
-            stop_conditions, timeout=HEARTBEAT_INTERVAL_SECONDS, return_when=asyncio.FIRST_COMPLETED
-        )
-        if done:
-            return
+        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
         subscription.enqueue_frame(HEARTBEAT_FRAME)
 
 
