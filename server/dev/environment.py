@@ -28,9 +28,11 @@ class FakeProviders(Providers):
 
 def build_dev_settings(database_url: str, port: int = DEFAULT_API_PORT) -> Settings:
     url = parse_database_url(database_url)
+    # The broker's tables go into the `dev` schema, where Alembic does not compare them.
+    broker_url = url.update_query_dict({"options": "-csearch_path=dev"})
     return Settings(
         database_url=database_url,
-        celery_broker_url=f"sqla+{url.render_as_string(hide_password=False)}",
+        celery_broker_url=f"sqla+{broker_url.render_as_string(hide_password=False)}",
         secret_key="pannio-development-key-0123456789-not-a-secret",
         public_url=f"http://localhost:{port}",
         media_directory=DATA_DIRECTORY / str(url.database) / "media",
