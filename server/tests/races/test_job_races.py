@@ -59,9 +59,11 @@ def test_confirmation_dispute_and_automatic_release_have_one_outcome(
         release_automatically,
     )
 
+    # The worker skips a job that a refused request has locked, and handles it on its next run.
+    balances = reconcile_ledgers()
     job = get_job(driver_client, job_id)
     assert job["timeline"][-2]["status"] == "completed_pending"
-    assert reconcile_ledgers() == [BALANCES_BY_STATUS[job["status"]]]
+    assert balances == [BALANCES_BY_STATUS[job["status"]]]
 
 
 def test_confirmation_and_dispute_have_one_outcome(

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from threading import Lock
 
 START_TIME = datetime(2027, 1, 12, 9, 0, tzinfo=UTC)
 
@@ -8,10 +9,12 @@ class ManualClock:
 
     def __init__(self):
         self.now = START_TIME
+        self._lock = Lock()
 
     def get_current_time(self):
-        self.now += timedelta(microseconds=1)
+        self.advance_time(microseconds=1)
         return self.now
 
     def advance_time(self, **duration):
-        self.now += timedelta(**duration)
+        with self._lock:
+            self.now += timedelta(**duration)
