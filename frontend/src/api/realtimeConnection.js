@@ -6,7 +6,7 @@ const HANDSHAKE_TIMEOUT_MS = 15_000;
 // The server sends a heartbeat after 25 s without an event.
 const IDLE_TIMEOUT_MS = 40_000;
 
-/** Keeps one WebSocket open until `disconnect`. `reconnect` replaces it without delay. */
+/** Keeps one WebSocket open until `closeSocket`. `replaceSocket` replaces it without delay. */
 export function openRealtimeConnection({ token, onOpen, onEvent, onLoginEnd }) {
   let socket = null;
   let timer = null;
@@ -17,7 +17,7 @@ export function openRealtimeConnection({ token, onOpen, onEvent, onLoginEnd }) {
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect() {
+  function closeSocket() {
     clearTimeout(timer);
     if (!socket) return;
     // On a dead network the close event can arrive minutes later, or never.
@@ -27,9 +27,9 @@ export function openRealtimeConnection({ token, onOpen, onEvent, onLoginEnd }) {
   }
 
   function scheduleReconnect() {
-    disconnect();
+    closeSocket();
     failureCount += 1;
-    restartTimer(reconnect, computeBackoffMs(failureCount));
+    restartTimer(replaceSocket, computeBackoffMs(failureCount));
   }
 
   function handleOpen() {
@@ -45,20 +45,20 @@ export function openRealtimeConnection({ token, onOpen, onEvent, onLoginEnd }) {
 
   function handleClose({ code }) {
     if (code === LOGIN_ENDED_CLOSE_CODE) {
-      disconnect();
+      closeSocket();
       onLoginEnd();
     } else {
       scheduleReconnect();
     }
   }
 
-  function reconnect() {
-    disconnect();
+  function replaceSocket() {
+    closeSocket();
     socket = adapters.openSocket(`${adapters.apiUrl.replace(/^http/, 'ws')}/ws`, token);
     Object.assign(socket, { onopen: handleOpen, onmessage: handleMessage, onclose: handleClose });
     restartTimer(scheduleReconnect, HANDSHAKE_TIMEOUT_MS);
   }
 
-  reconnect();
-  return { reconnect, disconnect };
+  replaceSocket();
+  return { replaceSocket, closeSocket };
 }

@@ -23,7 +23,7 @@ beforeEach(() => {
   connection = openRealtimeConnection({ token: 'test-token', ...handlers });
 });
 
-afterEach(() => connection.disconnect());
+afterEach(() => connection.closeSocket());
 
 test('connects to the secure socket with the token', () => {
   expect(openSocket).toHaveBeenCalledWith('wss://api.pannio.example/ws', 'test-token');
@@ -87,7 +87,7 @@ test('ends the login instead of reconnecting when the server revokes it', () => 
 });
 
 test('stays closed after disconnect', () => {
-  connection.disconnect();
+  connection.closeSocket();
   jest.runAllTimers();
 
   expect(getSocket().close).toHaveBeenCalledTimes(1);

@@ -33,8 +33,8 @@ export function useDisputes(status) {
 }
 
 export function useOpenDisputeCount() {
-  const select = (data) => data.pages[0].openCount;
-  return usePagedQuery({ ...buildDisputeListQuery('open'), select }).data;
+  const getOpenCount = (data) => data.pages[0].openCount;
+  return usePagedQuery({ ...buildDisputeListQuery('open'), select: getOpenCount }).data;
 }
 
 export function useOpenDispute(jobId) {

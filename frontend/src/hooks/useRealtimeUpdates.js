@@ -20,10 +20,10 @@ export function useRealtimeUpdates() {
       onLoginEnd: endLogin,
     });
     // A socket can look open after a suspension or a network change although it is dead.
-    const unsubscribe = subscribeToResume(connection.reconnect);
+    const unsubscribe = subscribeToResume(connection.replaceSocket);
     return () => {
       unsubscribe();
-      connection.disconnect();
+      connection.closeSocket();
     };
   }, [queryClient, token]);
 }
