@@ -3,7 +3,8 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** "MS" for "Müller & Söhne" */
 export function getInitials(name) {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map((word) => [...word][0]).join('');
+  const initials = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\d]/u) ?? []);
+  return initials.slice(0, 2).join('');
 }
