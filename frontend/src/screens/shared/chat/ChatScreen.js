@@ -15,8 +15,13 @@ export default function ChatScreen({ route }) {
 
   if (emptyQueries.length > 0) {
     const { isError, error } = emptyQueries[0];
-    const refetch = () => Promise.all(emptyQueries.map((query) => query.refetch()));
-    return <PlaceholderScreen title={t('chat.title')} query={{ isError, error, refetch }} />;
+    const refetchQueries = () => Promise.all(emptyQueries.map((query) => query.refetch()));
+    return (
+      <PlaceholderScreen
+        title={t('chat.title')}
+        query={{ isError, error, refetch: refetchQueries }}
+      />
+    );
   }
 
   return (

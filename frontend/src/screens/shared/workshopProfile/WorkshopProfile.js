@@ -33,7 +33,7 @@ export default function WorkshopProfile({ workshopId, distanceKm }) {
   if (UNAVAILABLE_ERROR_CODES.includes(profileQuery.error?.code)) return <WorkshopUnavailable />;
   if (!workshop) return <PlaceholderScreen title={t('workshops.title')} query={profileQuery} />;
 
-  const refetch = () => Promise.all([profileQuery.refetch(), reviewsQuery.refetch()]);
+  const refetchQueries = () => Promise.all([profileQuery.refetch(), reviewsQuery.refetch()]);
 
   const overview = (
     <Column>
@@ -66,7 +66,7 @@ export default function WorkshopProfile({ workshopId, distanceKm }) {
   return (
     <Screen header={<WorkshopToolbar workshop={workshop} />} isScrollable={false}>
       <QueryList
-        query={{ ...reviewsQuery, refetch }}
+        query={{ ...reviewsQuery, refetch: refetchQueries }}
         header={overview}
         empty={noReviews}
         renderItem={(review) => <ReviewCard review={review} />}
