@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
-import { colors, radius, sizes, spacing } from '../../theme/tokens';
+import { colors, sizes, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 import Column from './Column';
-import SheetHandle from './SheetHandle';
+import SheetSurface from './SheetSurface';
 
 /**
  * A modal sheet. Its content scrolls, and `footer` stays above the keyboard. On iOS, `onDismiss`
@@ -36,31 +37,28 @@ export default function BottomSheet({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.overlay}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          style={[styles.backdrop, { minHeight: Math.max(insets.top, sizes.touchTarget) }]}
-          onPress={onClose}
-        />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <SheetHandle />
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Column gap="xs">
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
+      {/* On Android, a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.overlay}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            style={[styles.backdrop, { minHeight: Math.max(insets.top, sizes.touchTarget) }]}
+            onPress={onClose}
+          />
+          <SheetSurface title={title} onClose={onClose}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {Boolean(message) && <AppText isMuted>{message}</AppText>}
-            </Column>
-            {children}
-          </ScrollView>
-          {footer && <Column style={styles.footer}>{footer}</Column>}
-        </View>
-      </KeyboardAvoidingView>
+              {children}
+            </ScrollView>
+            {footer && <Column style={styles.footer}>{footer}</Column>}
+          </SheetSurface>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -68,12 +66,6 @@ export default function BottomSheet({
 const styles = StyleSheet.create({
   overlay: { flex: 1, backgroundColor: colors.backdrop },
   backdrop: { flexGrow: 1 },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-  },
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
