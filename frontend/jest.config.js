@@ -2,8 +2,10 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@?react-native',
   '@react-navigation',
   '@?expo',
+  'kdbush',
   'make-plural',
   'standard-navigation',
+  'supercluster',
 ];
 
 function buildProject(platform) {

@@ -4,7 +4,7 @@ import {
   LINE_STYLE,
   NO_INSETS,
 } from '@pannio/frontend/src/adapters/mapStyles';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Backdrop from './Backdrop';
 import MapMarker from './MapMarker';
 import { computeCamera, computeOffset, computeRadiusPx, projectPosition } from './projection';
@@ -22,16 +22,20 @@ export default function MapCanvas({
   recentreKey,
   insets = NO_INSETS,
   onPress,
+  onRegionChange,
 }) {
   const [userMove, setUserMove] = useState(null);
   const isMoved = userMove !== null && userMove.recentreKey === recentreKey;
-  const camera = useAnimatedPoint(
-    isMoved ? userMove.camera : computeCamera(region, size, insets),
-    isMoved ? 0 : CAMERA_DURATION_MS,
-  );
+  const targetCamera = isMoved ? userMove.camera : computeCamera(region, size, insets);
+  const camera = useAnimatedPoint(targetCamera, isMoved ? 0 : CAMERA_DURATION_MS);
+  const longitudeDelta = (360 * size.width) / targetCamera.scale;
   const moveCamera = (movedCamera) => setUserMove({ camera: movedCamera, recentreKey });
   const handlers = useMapGestures({ camera, onPress, onMove: isInteractive ? moveCamera : null });
   const getOffset = (position) => computeOffset(projectPosition(position), camera);
+
+  useEffect(() => {
+    onRegionChange?.({ longitudeDelta });
+  }, [longitudeDelta, onRegionChange]);
 
   function renderCircle(circle, index) {
     const { x, y } = getOffset(circle);

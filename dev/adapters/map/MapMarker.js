@@ -3,7 +3,7 @@ import { computeOffset, projectPosition } from './projection';
 import { useAnimatedPoint } from './useAnimatedPoint';
 
 export default function MapMarker({ marker, camera }) {
-  const { id, label, element, isAnimated, onPress } = marker;
+  const { id, zIndex, label, element, isAnimated, onPress } = marker;
   const point = useAnimatedPoint(projectPosition(marker), isAnimated ? MARKER_DURATION_MS : 0);
   const { x, y } = computeOffset(point, camera);
   const Container = onPress ? 'button' : 'div';
@@ -21,6 +21,7 @@ export default function MapMarker({ marker, camera }) {
       aria-hidden={!label}
       style={{
         ...markerStyle,
+        zIndex,
         pointerEvents: onPress ? 'auto' : 'none',
         transform: `translate(-50%, -50%) translate(${x}px, ${y}px)`,
       }}

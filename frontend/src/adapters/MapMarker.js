@@ -8,7 +8,7 @@ const FIRST_PAINT_DELAY_MS = 1_000;
 // Apple Maps rejects an animation while the previous one is running.
 const MIN_ANIMATION_INTERVAL_MS = MARKER_DURATION_MS + 100;
 
-function MapMarker({ lat, lng, label, element, isAnimated, onPress }) {
+function MapMarker({ lat, lng, zIndex, label, element, isAnimated, onPress }) {
   const markerRef = useRef(null);
   const nextAnimationAtMsRef = useRef(0);
   const [initialPosition] = useState({ lat, lng });
@@ -39,6 +39,7 @@ function MapMarker({ lat, lng, label, element, isAnimated, onPress }) {
       // A changed coordinate would move the marker before its animation starts.
       coordinate={buildCoordinate(isAnimated ? initialPosition : { lat, lng })}
       anchor={CENTRE_ANCHOR}
+      zIndex={zIndex}
       accessibilityLabel={label}
       tracksViewChanges={!isPainted}
       stopPropagation

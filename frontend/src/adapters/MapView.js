@@ -10,6 +10,7 @@ import { CAMERA_DURATION_MS, getCircleColors, LINE_STYLE, NO_INSETS } from './ma
  * The camera follows `centre` or `fitTo` until the user drags the map, and again once
  * `recentreKey` changes. A marker's `element` is drawn once, so a new appearance needs a new `id`.
  * `insets` keep the region and the attribution clear of what covers the `top` and `bottom`.
+ * `onRegionChange` gets the visible `{ longitudeDelta }` whenever the camera has moved.
  *
  *   <adapters.MapView centre={job} spanKm={2} markers={[{ id, lat, lng, label, element }]} />
  */
@@ -22,6 +23,7 @@ export default function MapView({
   insets = NO_INSETS,
   style,
   onPress,
+  onRegionChange,
   ...regionProps
 }) {
   const mapRef = useRef(null);
@@ -63,6 +65,7 @@ export default function MapView({
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
         onPanDrag={() => (isDraggedRef.current = true)}
+        onRegionChangeComplete={(visibleRegion) => onRegionChange?.(visibleRegion)}
         onPress={handlePress}
         onPoiClick={handlePress}
       >

@@ -90,6 +90,16 @@ test('reports a tap as a position', async () => {
   expect(onPress).toHaveBeenCalledWith(POTSDAM);
 });
 
+test('reports the visible region once the camera has moved', async () => {
+  const onRegionChange = jest.fn();
+  const region = { ...POTSDAM_COORDINATE, latitudeDelta: 0.1, longitudeDelta: 0.2 };
+  await renderMap({ onRegionChange });
+
+  await fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture: true });
+
+  expect(onRegionChange).toHaveBeenCalledWith(region);
+});
+
 test('stops tracking the view of a marker after its first paint', async () => {
   jest.useFakeTimers();
   await renderMap({ markers: [{ id: 'workshop', ...BERLIN }] });

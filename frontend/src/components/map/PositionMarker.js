@@ -3,9 +3,12 @@ import { colors, radius } from '../../theme/tokens';
 import { HALO_COLORS, markerStyles } from './markerStyles';
 
 /** The dot at the device's own position. */
-export default function PositionMarker() {
+export default function PositionMarker({ hasHalo = true }) {
   return (
-    <View collapsable={false} style={[markerStyles.bounds, markerStyles.halo, styles.halo]}>
+    <View
+      collapsable={false}
+      style={[markerStyles.bounds, hasHalo && [markerStyles.halo, styles.halo]]}
+    >
       <View style={[styles.dot, markerStyles.raised]} />
     </View>
   );

@@ -32,7 +32,7 @@ function mockProfiledText() {
 
 async function renderLoadedScreen(ScreenComponent, location = buildLocation()) {
   const workshops = Array.from({ length: 100 }, (_, index) =>
-    buildNearbyWorkshop({ id: `workshop-${index}` }),
+    buildNearbyWorkshop({ id: `workshop-${index}`, lat: 50 + index / 20 }),
   );
   mockApi.onGet('/workshops').reply(200, buildPage(workshops));
   mockApi.onGet('/vehicles').reply(200, buildPage(VEHICLES));

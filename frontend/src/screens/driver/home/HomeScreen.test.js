@@ -7,20 +7,19 @@ import {
   DEVICE_POSITION,
 } from '../../../../test/adapters/location';
 import { buildJob } from '../../../../test/builders/jobs';
-import { BERLIN_POSTCODE, buildNearbyWorkshop, VEHICLES } from '../../../../test/builders/requests';
+import { BERLIN_POSTCODE, VEHICLES } from '../../../../test/builders/requests';
 import { buildPage, getRequestBodies, mockApi } from '../../../../test/mockApi';
 import { fillField, pressButton, renderScreen } from '../../../../test/renderScreen';
 import HomeScreen from './HomeScreen';
 
 async function renderHome({
   vehicles = VEHICLES,
-  workshops = [],
   jobs = [],
   location = buildLocation(),
   params,
 } = {}) {
   mockApi.onGet('/vehicles').reply(200, buildPage(vehicles));
-  mockApi.onGet('/workshops').reply(200, buildPage(workshops));
+  mockApi.onGet('/workshops').reply(200, buildPage([]));
   mockApi.onGet('/jobs').reply(200, buildPage(jobs));
   mockApi.onGet('/postcodes/10115').reply(200, BERLIN_POSTCODE);
   mockApi.onPost('/jobs').reply(201, { id: 'job-1', status: 'requested' });
@@ -167,21 +166,6 @@ describe('location', () => {
 
     expect(await screen.findByTestId('map')).toBeOnTheScreen();
   });
-});
-
-test('a pin opens the profile of its workshop', async () => {
-  const { onNavigate } = await renderHome({ workshops: [buildNearbyWorkshop()] });
-
-  await pressButton('Kfz-Service Spreetal, 4.8');
-
-  const params = { workshopId: 'workshop-1', distanceKm: 2.4 };
-  await expectNavigation(onNavigate, 'WorkshopProfile', params);
-});
-
-test('the pin of a workshop without reviews says "New"', async () => {
-  await renderHome({ workshops: [buildNearbyWorkshop({ ratingAvg: null, ratingCount: 0 })] });
-
-  expect(await screen.findByText('New')).toBeOnTheScreen();
 });
 
 test('leads back to an emergency rather than a newer service request', async () => {

@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { memo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { adapters } from '../../../adapters';
+import { computeMapRegion } from '../../../adapters/mapRegion';
 import PositionMarker from '../../../components/map/PositionMarker';
-import RatingMarker from '../../../components/map/RatingMarker';
 import { useMapInsets } from '../../../components/ui/MapScreen';
 import { useNearbyWorkshops } from '../../../hooks/workshopHooks';
 import { useTranslation } from '../../../i18n';
-import { formatRating } from '../../../utils/numberFormat';
+import ClusterSheet from './ClusterSheet';
+import { useWorkshopMarkers } from './useWorkshopMarkers';
+import { computeZoomLevel } from './workshopClusters';
 
 const FRAMED_WORKSHOP_COUNT = 4;
 const SPAN_PER_DISTANCE = 2.5;
@@ -18,45 +20,45 @@ function computeSpanKm(workshops = []) {
   return Math.max(MIN_SPAN_KM, distanceKm * SPAN_PER_DISTANCE);
 }
 
-function buildWorkshopMarker(workshop, t, navigation) {
-  const { id, name, lat, lng, distanceKm, ratingAvg, ratingCount } = workshop;
-  const rating = ratingCount > 0 ? formatRating(ratingAvg) : t('jobs.newWorkshop');
-  return {
-    id: `${id}:${rating}`,
-    lat,
-    lng,
-    label: `${name}, ${rating}`,
-    element: <RatingMarker rating={rating} />,
-    onPress: () => navigation.navigate('WorkshopProfile', { workshopId: id, distanceKm }),
-  };
-}
-
 function WorkshopMap({ position, recentreKey }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const insets = useMapInsets();
+  const { width } = useWindowDimensions();
   const workshops = useNearbyWorkshops(position).data;
-  // A new position then re-renders one marker, not a hundred.
-  const workshopMarkers = useMemo(
-    () => workshops?.map((workshop) => buildWorkshopMarker(workshop, t, navigation)) ?? [],
-    [workshops, t, navigation],
-  );
-  const positionMarker = {
-    id: 'position',
-    ...position,
-    label: t('location.ownPosition'),
-    element: <PositionMarker />,
-  };
+  const [visibleRegion, setVisibleRegion] = useState(null);
+  const [selectedCluster, setSelectedCluster] = useState(null);
+  const spanKm = computeSpanKm(workshops);
+  const { longitudeDelta } = visibleRegion ?? computeMapRegion({ centre: position, spanKm });
+  const zoomLevel = computeZoomLevel(longitudeDelta, width);
+  const workshopMarkers = useWorkshopMarkers(workshops, zoomLevel, setSelectedCluster);
+
+  // Only the dot is above the workshops, because the halo would take their taps.
+  const positionMarkers = [
+    { id: 'halo', ...position, zIndex: 0, element: <PositionMarker /> },
+    {
+      id: 'position',
+      ...position,
+      zIndex: 2,
+      label: t('location.ownPosition'),
+      element: <PositionMarker hasHalo={false} />,
+    },
+  ];
 
   return (
-    <adapters.MapView
-      centre={position}
-      spanKm={computeSpanKm(workshops)}
-      markers={[positionMarker, ...workshopMarkers]}
-      recentreKey={recentreKey}
-      insets={insets}
-      isInteractive
-    />
+    <>
+      <adapters.MapView
+        centre={position}
+        spanKm={spanKm}
+        markers={[...positionMarkers, ...workshopMarkers]}
+        recentreKey={recentreKey}
+        insets={insets}
+        isInteractive
+        onRegionChange={setVisibleRegion}
+      />
+      {selectedCluster && (
+        <ClusterSheet workshops={selectedCluster} onClose={() => setSelectedCluster(null)} />
+      )}
+    </>
   );
 }
 
