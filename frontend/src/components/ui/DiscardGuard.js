@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from '../../i18n';
 import ConfirmSheet from './ConfirmSheet';
 
-/** Asks before the screen closes with input that `mutation` has not saved. */
+/** Asks before the screen closes with unsaved input. `mutation`, if given, saves it. */
 export default function DiscardGuard({ isDirty, mutation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  const hasUnsavedInput = isDirty && !mutation.isPending && !mutation.isSuccess;
+  const hasUnsavedInput = isDirty && !mutation?.isPending && !mutation?.isSuccess;
 
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
 

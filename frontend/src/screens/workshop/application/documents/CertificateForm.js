@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import DocumentFileField from '../../../../components/media/DocumentFileField';
 import { Button, DiscardGuard, Notice, Screen } from '../../../../components/ui';
@@ -35,17 +34,18 @@ export default function CertificateForm({
   const { isDirty, isSubmitted } = form.formState;
   const hasFile = uploader.media.length > 0;
   const hasNewFile = uploader.uploads.some((upload) => upload.key !== media?.id);
-  const replacement = useMutation({ mutationFn: replaceCertificate });
+  const [isSaved, setIsSaved] = useState(false);
 
-  // Closing after the render lets `DiscardGuard` see the success first.
+  // An effect, so that `DiscardGuard` has stopped intercepting the back action.
   useEffect(() => {
-    if (replacement.isSuccess) navigation.goBack();
-  }, [replacement.isSuccess, navigation]);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
-  async function replaceCertificate(newCertificates) {
+  function replaceCertificate(newCertificates) {
     const certificates = [...values.certificates];
     certificates.splice(index, 1, ...newCertificates);
     updateDraft({ values: { certificates } });
+    setIsSaved(true);
   }
 
   function saveCertificate(fields) {
@@ -57,14 +57,14 @@ export default function CertificateForm({
       expiresOn: fields.expiresOn && formatIsoDate(fields.expiresOn),
       media: uploader.media[0],
     });
-    replacement.mutate([newCertificate]);
+    replaceCertificate([newCertificate]);
   }
 
   const footer = (
     <Button
       label={t('common.save')}
       isDisabled={!uploader.isSettled}
-      isBusy={!replacement.isIdle}
+      isBusy={isSaved}
       onPress={form.handleSubmit(saveCertificate, hasFile ? scrollToEnd : undefined)}
     />
   );
@@ -84,11 +84,11 @@ export default function CertificateForm({
           variant="dangerText"
           icon="trash-outline"
           label={t('application.removeDocument')}
-          isDisabled={!replacement.isIdle}
-          onPress={() => replacement.mutate([])}
+          isDisabled={isSaved}
+          onPress={() => replaceCertificate([])}
         />
       )}
-      <DiscardGuard isDirty={isDirty || hasNewFile} mutation={replacement} />
+      <DiscardGuard isDirty={(isDirty || hasNewFile) && !isSaved} />
     </Screen>
   );
 }
