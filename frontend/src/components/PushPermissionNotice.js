@@ -5,21 +5,25 @@ import { useCurrentUser } from '../stores/loginStore';
 import { colors } from '../theme/tokens';
 import { Button, Notice } from './ui';
 
-/** Explains what pushes are for before the system asks. It renders nothing once they are allowed. */
-export default function PushPermissionNotice() {
+/**
+ * Explains what pushes are for before the system asks. It renders nothing once they are allowed.
+ * `isApplicant` is for a workshop member who waits for a decision and gets no requests yet.
+ */
+export default function PushPermissionNotice({ isApplicant = false }) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const permission = usePushPermission();
   const request = useRequestPushPermission();
-  const isWarning = role === 'workshop_member';
+  const audience = isApplicant ? 'applicant' : role;
+  const isWarning = audience === 'workshop_member';
 
   if (!permission || permission.isGranted) return null;
   return (
     <Notice
       tone={isWarning ? 'warning' : 'primary'}
       icon={isWarning ? 'notifications-off' : 'notifications'}
-      title={t(`push.titles.${role}`)}
-      message={t(`push.messages.${role}`)}
+      title={t(`push.titles.${audience}`)}
+      message={t(`push.messages.${audience}`)}
     >
       <Button
         variant="secondary"

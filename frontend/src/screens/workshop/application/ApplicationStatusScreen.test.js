@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pushService } from '../../../../test/adapters/pushService';
 import {
   buildApplication,
   buildCertificates,
@@ -30,13 +31,17 @@ function renderRejectedInsurance() {
   return renderStatus();
 }
 
-async function uploadReplacement() {
+async function attachReplacement() {
   mockApi.onPost('/media').reply(201, buildMedia({ id: 'new-file' }));
   mockApi.onGet('/media/new-file').reply(200, buildMedia({ id: 'new-file' }));
   await pressButton('Replace document');
   await pressButton('Add PDF or photo');
   await chooseFromLibrary();
   await screen.findByRole('button', { name: 'View' });
+}
+
+async function saveReplacement() {
+  await attachReplacement();
   await pressButton('Save');
 }
 
@@ -57,7 +62,7 @@ test('disables "Submit again" while a rejected document is unchanged', async () 
 test('resubmits the replacement together with the verified documents', async () => {
   mockApi.onPost('/applications').reply(201, buildApplication());
   await renderRejectedInsurance();
-  await uploadReplacement();
+  await saveReplacement();
 
   await pressButton('Submit again');
 
@@ -70,9 +75,18 @@ test('resubmits the replacement together with the verified documents', async () 
   );
 });
 
+test('asks before discarding a replacement that is not saved', async () => {
+  await renderRejectedInsurance();
+  await attachReplacement();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('asks again for a drafted file that the server has deleted', async () => {
   await renderRejectedInsurance();
-  await uploadReplacement();
+  await saveReplacement();
   await screen.findByText('Ready to send');
   await screen.unmount();
   mockApi.onGet('/media/new-file').reply(404, { code: 'not_found' });
@@ -99,11 +113,20 @@ test('opens a document of a pending application read-only', async () => {
   expect(onNavigate).toHaveBeenCalledWith('MediaViewer', expect.anything());
 });
 
+test('offers a pending applicant a push about the decision', async () => {
+  pushService.getPermission.mockResolvedValueOnce({ isGranted: false, canAskAgain: true });
+  mockFirstApplication('pending');
+
+  await renderStatus();
+
+  expect(await screen.findByText(/as soon as we have decided/)).toBeOnTheScreen();
+});
+
 test('requires new dates for the renewal of an expiring document', async () => {
   mockApplicant({ certificates: buildCertificates({ isExpiringSoon: true }) });
   await renderStatus();
 
-  await uploadReplacement();
+  await saveReplacement();
 
   expect(await screen.findAllByText('Please fill this in.')).toHaveLength(2);
 });

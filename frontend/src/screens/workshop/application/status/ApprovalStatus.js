@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ApprovalStatusBadge from '../../../../components/approvals/ApprovalStatusBadge';
+import PushPermissionNotice from '../../../../components/PushPermissionNotice';
 import { Button, Screen, Section } from '../../../../components/ui';
 import { useTranslation } from '../../../../i18n';
 import { hasPassedApproval } from '../../../../utils/membership';
@@ -58,6 +59,7 @@ export default function ApprovalStatus({ applicant, onRefresh }) {
           {(isInProgress || !restriction) && (
             <ProgressCard applicant={applicant} documents={documents} />
           )}
+          {status === 'pending' && <PushPermissionNotice isApplicant />}
           <Section title={t('application.steps.documents')}>
             <DocumentList documents={documents} />
           </Section>
