@@ -1,9 +1,8 @@
-import { PlaceholderScreen } from '../components/ui';
 import { useApproval } from '../hooks/applicationHooks';
 import { useMembership } from '../hooks/membershipHooks';
-import { useTranslation } from '../i18n';
 import JobsScreen from '../screens/shared/jobs/JobsScreen';
 import ApplicationStatusScreen from '../screens/workshop/application/ApplicationStatusScreen';
+import MembershipPlaceholder from '../screens/workshop/application/MembershipPlaceholder';
 import WorkshopHomeScreen from '../screens/workshop/home/WorkshopHomeScreen';
 import PayoutsScreen from '../screens/workshop/payouts/PayoutsScreen';
 import TeamScreen from '../screens/workshop/settings/TeamScreen';
@@ -31,16 +30,16 @@ const EMPLOYEE_TABS = [
 
 /** The tabs of a member whom a reviewer has approved. Anyone else sees their application. */
 export default function WorkshopTabs() {
-  const { t } = useTranslation();
   const membershipQuery = useMembership();
   const membership = membershipQuery.data;
   // Both outcomes show the approval, so its request starts together with the membership's.
-  useApproval();
+  const approvalQuery = useApproval();
 
-  if (!membership) {
-    return <PlaceholderScreen title={t('workshopSettings.section')} query={membershipQuery} />;
+  if (!membership) return <MembershipPlaceholder query={membershipQuery} />;
+  if (!hasPassedApproval(membership)) {
+    if (!approvalQuery.data) return <MembershipPlaceholder query={approvalQuery} />;
+    return <ApplicationStatusScreen />;
   }
-  if (!hasPassedApproval(membership)) return <ApplicationStatusScreen />;
   return (
     <>
       <RoleTabs tabs={membership.member.isOwner ? OWNER_TABS : EMPLOYEE_TABS} />

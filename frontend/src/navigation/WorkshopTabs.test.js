@@ -5,6 +5,7 @@ import {
   mockNewApplicant,
 } from '../../test/builders/applicant';
 import { buildMembership } from '../../test/builders/membership';
+import { mockApi } from '../../test/mockApi';
 import { pressButton, renderScreen } from '../../test/renderScreen';
 import { queryKeys } from '../hooks/queryKeys';
 import WorkshopTabs from './WorkshopTabs';
@@ -46,6 +47,15 @@ test.each([
   await pressButton(/Profile/);
 
   expect(onNavigate).toHaveBeenCalledWith('Profile', undefined);
+});
+
+test.each(['/me/workshop', '/me/approval'])('offers sign-out when %s fails', async (path) => {
+  mockNewApplicant();
+  mockApi.onGet(path).reply(500, { code: 'internal_error' });
+
+  await renderTabs();
+
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
 });
 
 test('opens Home when the application is approved', async () => {
