@@ -1,5 +1,6 @@
 import { fillField, getVisibleText, openTab, pressButton } from '../support/actions';
-import { buildApplicantOptions, rejectApplication } from '../support/applications';
+import { buildApplicantOptions } from '../support/applicantOptions';
+import { rejectApplication } from '../support/applications';
 import { expect, test } from '../support/fixtures';
 import { startFromPush } from '../support/push';
 

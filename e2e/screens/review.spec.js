@@ -6,8 +6,8 @@ import {
   pressButton,
   stallRequests,
 } from '../support/actions';
+import { buildApplicantOptions } from '../support/applicantOptions';
 import {
-  buildApplicantOptions,
   checkCertificates,
   rejectApplication,
   REJECTION,
@@ -82,7 +82,6 @@ test('case from the first verdict to the rejection', async ({
 }) => {
   const { applicationId } = await createApplicant({
     ...NEUKOELLN,
-    name: 'Jens Lindner',
     phone: '+493023125042',
     description: 'Family workshop with two vans for roadside repairs.',
     services: ['brakes', 'tyres'],
@@ -142,7 +141,7 @@ test('mechanic case until it is decided', async ({
   t,
 }) => {
   const { workshopId } = await createApplicant({ status: 'approved' });
-  const { applicationId } = await createApplicant({ workshopId });
+  const { applicationId } = await createApplicant({ workshopId, name: 'Jonas Weber' });
   await checkCertificates(reviewer, applicationId);
   const page = await openApp(reviewer, startFromPush({ applicationId }));
   await getVisibleText(page, t('reviewer.mechanicNamed', { name: 'Jonas Weber' })).click();

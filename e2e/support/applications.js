@@ -1,23 +1,10 @@
 /** Submits and decides applications over the API. Accounts come from `createAccount`. */
-import { randomInt } from 'node:crypto';
 import { uploadDocument } from './media';
 
 export const REJECTION = {
   reasonCode: 'expired',
   reason: 'This policy ended on 31 Dec 2026. Please upload the current one.',
 };
-
-/** Returns the options of a pending workshop that is no duplicate of another test's. */
-export function buildApplicantOptions(overrides) {
-  const number = randomInt(1_000, 10_000);
-  return {
-    status: 'pending',
-    workshopName: `Garage ${number}`,
-    address: `Weserstr. ${number}`,
-    postcode: '12045',
-    ...overrides,
-  };
-}
 
 /** Rejects the certificate of `rejectedKind` and verifies the other unchecked ones. */
 export async function checkCertificates(reviewer, applicationId, rejectedKind) {
