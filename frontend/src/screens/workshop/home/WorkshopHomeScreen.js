@@ -61,13 +61,13 @@ export default function WorkshopHomeScreen() {
   }
 
   const unloadedQuery = [requests, appointments].find((query) => !query.data);
-  const refetch = () =>
+  const refetchLists = () =>
     Promise.all([runningJobs, requests, appointments].map((query) => query.refetch()));
 
   return (
     <Screen header={<AvailabilityHeader />} isScrollable={false}>
       <SectionedQueryList
-        query={{ ...(unloadedQuery ?? appointments), refetch }}
+        query={{ ...(unloadedQuery ?? appointments), refetch: refetchLists }}
         sections={unloadedQuery ? [] : buildSections()}
         header={
           <Column style={styles.notices}>

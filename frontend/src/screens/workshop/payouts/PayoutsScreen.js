@@ -39,7 +39,7 @@ export default function PayoutsScreen() {
   const [filter, setFilter] = useState('all');
   const payouts = usePayouts(filter);
   const totals = usePayoutTotals();
-  const refetch = () => Promise.all([payouts.refetch(), totals.refetch()]);
+  const refetchPayouts = () => Promise.all([payouts.refetch(), totals.refetch()]);
 
   const header = (
     <Column style={styles.header}>
@@ -56,7 +56,7 @@ export default function PayoutsScreen() {
   return (
     <Screen header={<HeroStatusBar />} isScrollable={false}>
       <SectionedQueryList
-        query={{ ...payouts, refetch }}
+        query={{ ...payouts, refetch: refetchPayouts }}
         sections={groupByMonth(payouts.data ?? [])}
         header={header}
         empty={
