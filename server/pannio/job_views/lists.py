@@ -21,6 +21,8 @@ from pannio.workshops.visibility import is_member_approved, is_workshop_approved
 
 MAX_LISTED_REQUESTS = 100
 
+SELECT_SUMMARY_JOBS = select(Job).options(joinedload(Job.workshop), joinedload(Job.mechanic))
+
 JobGroup = Literal["active", "past", "running"]
 
 GROUP_FILTERS: dict[JobGroup, ColumnElement[bool]] = {
@@ -40,7 +42,7 @@ def list_user_jobs(
 ) -> Page[JobSummary]:
     member = find_membership(session, user.id) if user.role is Role.WORKSHOP_MEMBER else None
     owner_filter = build_booked_filter(session, member, now) if member else Job.driver_id == user.id
-    statement = select(Job).where(owner_filter).options(joinedload(Job.workshop))
+    statement = SELECT_SUMMARY_JOBS.where(owner_filter)
     if group is not None:
         statement = statement.where(GROUP_FILTERS[group])
     jobs, next_cursor = fetch_page(session, statement, Job.created_at, page, descending=True)
@@ -51,7 +53,7 @@ def list_user_jobs(
 def list_upcoming_appointments(
     session: Session, member: WorkshopMember, page: PageParams, now: datetime
 ) -> Page[JobSummary]:
-    statement = select(Job).where(
+    statement = SELECT_SUMMARY_JOBS.where(
         build_booked_filter(session, member, now),
         Job.type == JobType.SERVICE,
         Job.status.in_(ONGOING_STATUSES),
@@ -113,6 +115,7 @@ def build_job_summaries(
             **build_request_fields(job, now),
             workshop=job.workshop,
             mechanic_id=job.mechanic_id,
+            mechanic_name=job.mechanic.name if job.mechanic else None,
             total_cents=job.total_cents,
             appointment_at=job.appointment_at,
             open_offer_count=offer_counts.get(job.id, 0),

@@ -46,6 +46,7 @@ class RequestSummary(JobRequestFields):
 class JobSummary(JobRequestFields):
     workshop: WorkshopSummary | None
     mechanic_id: UUID | None
+    mechanic_name: str | None
     total_cents: int | None
     appointment_at: datetime | None
     open_offer_count: int

@@ -44,6 +44,14 @@ def test_service_job_is_running_only_during_the_drive(driver_client, workshop_cl
     assert list_item_ids(workshop_client, "/jobs", group="running") == [job_id]
 
 
+def test_job_list_names_assigned_mechanic(driver_client, workshop_client, employee_client):
+    job_id = create_booked_job(driver_client, workshop_client)
+
+    employee_client.post(f"/jobs/{job_id}/start-driving")
+
+    assert read_json(workshop_client.get("/jobs"))["items"][0]["mechanicName"] == "Piotr Nowak"
+
+
 def test_workshop_job_list_holds_only_booked_jobs(driver_client, workshop_client):
     create_job(driver_client, **SERVICE_FIELDS)
     booked_job_id = create_booked_job(driver_client, workshop_client)

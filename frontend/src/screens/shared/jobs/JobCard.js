@@ -6,7 +6,7 @@ import { formatDayAndTime } from '../../../utils/dateFormat';
 import { getVehicleName } from '../../../utils/jobLabels';
 import { joinDetails } from '../../../utils/text';
 
-export default function JobCard({ job, hasWorkshopName, onPress }) {
+export default function JobCard({ job, hasWorkshopName, colleagueName, onPress }) {
   const { t } = useTranslation();
   const hasAppointment = job.type === 'service' && job.appointmentAt;
   const time = formatDayAndTime(hasAppointment ? job.appointmentAt : job.createdAt);
@@ -20,6 +20,7 @@ export default function JobCard({ job, hasWorkshopName, onPress }) {
       onPress={onPress}
     >
       <JobStatusBadge status={job.status} />
+      {colleagueName && <Badge tone="neutral" icon="person" label={colleagueName} />}
       {job.openOfferCount > 0 && (
         <Badge
           tone="success"

@@ -3,6 +3,7 @@ import { Button, EmptyState, QueryList, Screen, SegmentedControl } from '../../.
 import { useJobs } from '../../../hooks/jobHooks';
 import { useTranslation } from '../../../i18n';
 import { useCurrentUser } from '../../../stores/loginStore';
+import { getColleagueName } from '../../../utils/names';
 import JobCard from './JobCard';
 
 const GROUPS = ['active', 'past'];
@@ -10,7 +11,8 @@ const GROUPS = ['active', 'past'];
 /** My Jobs, for a driver or a workshop. */
 export default function JobsScreen({ navigation }) {
   const { t } = useTranslation();
-  const isDriver = useCurrentUser()?.role === 'driver';
+  const user = useCurrentUser();
+  const isDriver = user?.role === 'driver';
   const [group, setGroup] = useState('active');
   const jobsQuery = useJobs(group);
   const activeHint = isDriver ? t('myJobs.driverHint') : t('myJobs.workshopHint');
@@ -44,6 +46,7 @@ export default function JobsScreen({ navigation }) {
           <JobCard
             job={job}
             hasWorkshopName={isDriver}
+            colleagueName={isDriver ? null : getColleagueName(job, user)}
             onPress={() => navigation.navigate('Job', { jobId: job.id })}
           />
         )}

@@ -28,6 +28,14 @@ test("shows a job's unread messages", async () => {
   expect(await screen.findByText('2 unread')).toBeOnTheScreen();
 });
 
+test('names the colleague who is assigned to a job', async () => {
+  mockJobs('active', [{ status: 'en_route', mechanicId: 'user-2', mechanicName: 'Emre Aydın' }]);
+
+  await renderScreen(JobsScreen, { role: 'workshop_member' });
+
+  expect(await screen.findByText('Emre Aydın')).toBeOnTheScreen();
+});
+
 test('lists ended jobs under Past', async () => {
   mockJobs('active', []);
   mockJobs('past', [{ status: 'completed' }]);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, ListRow, Row } from '../../../components/ui';
 import { getLocale, useTranslation } from '../../../i18n';
+import { useCurrentUser } from '../../../stores/loginStore';
 import { radius, sizes, tones } from '../../../theme/tokens';
 import {
   countDaysUntil,
@@ -10,12 +11,14 @@ import {
   formatWithPattern,
 } from '../../../utils/dateFormat';
 import { getJobTitle, getVehicleName } from '../../../utils/jobLabels';
+import { getColleagueName } from '../../../utils/names';
 import { formatCents } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
 
 export default function AppointmentRow({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const colleagueName = getColleagueName(job, useCurrentUser());
   const date = job.appointmentAt;
   const day = countDaysUntil(date) <= 1 ? formatDay(date) : formatWithPattern(date, 'ddd');
   const status = job.status !== 'booked' && t(`jobStatuses.${job.status}`);
@@ -35,7 +38,11 @@ export default function AppointmentRow({ job }) {
     <ListRow
       left={dateTile}
       title={joinDetails(getJobTitle(job), status)}
-      subtitle={joinDetails(`${day} ${formatTime(date)}`, getVehicleName(job.vehicle))}
+      subtitle={joinDetails(
+        `${day} ${formatTime(date)}`,
+        getVehicleName(job.vehicle),
+        colleagueName,
+      )}
       right={
         <Row gap="sm">
           <CountBadge count={job.unreadMessageCount} />

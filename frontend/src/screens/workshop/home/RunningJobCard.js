@@ -4,6 +4,7 @@ import { useTranslation } from '../../../i18n';
 import { useCurrentUser } from '../../../stores/loginStore';
 import { formatTime } from '../../../utils/dateFormat';
 import { getCategoryIcon, getJobTitle, getVehicleName } from '../../../utils/jobLabels';
+import { getColleagueName } from '../../../utils/names';
 import { joinDetails } from '../../../utils/text';
 import { isDriving } from '../jobs/driving/isDriving';
 import SharingNotice from '../jobs/driving/SharingNotice';
@@ -13,6 +14,8 @@ export default function RunningJobCard({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const colleagueName = getColleagueName(job, user);
+  const tone = colleagueName ? 'primary' : 'brand';
   const isUnstarted = job.status === 'booked';
   const deadline =
     job.status !== 'in_progress' &&
@@ -20,17 +23,17 @@ export default function RunningJobCard({ job }) {
 
   return (
     <Column gap="sm">
-      <ListCard variant="tinted">
+      <ListCard variant={colleagueName ? 'plain' : 'tinted'}>
         <ListRow
           icon={job.status === 'en_route' ? 'navigate' : getCategoryIcon(job.category)}
-          tone="brand"
-          title={getJobTitle(job)}
+          tone={tone}
+          title={joinDetails(getJobTitle(job), colleagueName)}
           subtitle={joinDetails(getVehicleName(job.vehicle), deadline)}
           right={
             <Row gap="sm">
               <CountBadge count={job.unreadMessageCount} />
               <Badge
-                tone={isUnstarted ? 'emergency' : 'brand'}
+                tone={isUnstarted ? 'emergency' : tone}
                 label={isUnstarted ? t('workshopJobs.home.setOff') : t(`jobStatuses.${job.status}`)}
               />
             </Row>

@@ -9,6 +9,7 @@ import { queryKeys } from '../../../hooks/queryKeys';
 import WorkshopHomeScreen from './WorkshopHomeScreen';
 
 const AVAILABILITY_URL = '/me/workshop/availability';
+const COLLEAGUE = { mechanicId: 'user-2', mechanicName: 'Emre Aydın' };
 
 async function renderHome({
   workshop,
@@ -60,6 +61,26 @@ test('leads back to a running emergency', async () => {
   await pressButton(/On the way/);
 
   expect(onNavigate).toHaveBeenCalledWith('Job', { jobId: 'job-1' });
+});
+
+test('names the colleague who has a running job', async () => {
+  await renderHome({ jobs: [buildBookedJob({ status: 'en_route', ...COLLEAGUE })] });
+
+  expect(await screen.findByText(/Emre Aydın/)).toBeOnTheScreen();
+});
+
+test("names no mechanic on the user's own running job", async () => {
+  const mechanic = { mechanicId: 'user-1', mechanicName: 'Lena Krüger' };
+
+  await renderHome({ jobs: [buildBookedJob({ status: 'in_progress', ...mechanic })] });
+
+  expect(await screen.findByRole('button', { name: /Battery/ })).not.toHaveTextContent(/Lena/);
+});
+
+test('names the colleague who has started an appointment', async () => {
+  await renderHome({ appointments: [buildBookedJob({ status: 'in_progress', ...COLLEAGUE })] });
+
+  expect(screen.getByText(/Emre Aydın/)).toBeOnTheScreen();
 });
 
 test('warns when the app opens during a drive without the location permission', async () => {
