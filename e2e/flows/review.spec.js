@@ -73,3 +73,14 @@ test('a workshop is off the map from its suspension until its reinstatement', as
   await expect(getVisibleText(page, 'Workshop reinstated')).toBeVisible();
   expect(await listNearbyWorkshopIds(driver)).toEqual([workshop.workshopId]);
 });
+
+test('the next "Verify" is in view on a small phone', async ({ createAccount, openApp }) => {
+  const { applicationId } = await createAccount('workshop', buildApplicantOptions());
+  const page = await openApp(await createAccount('reviewer'), startFromPush({ applicationId }));
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await pressButton(page, 'Verify');
+
+  await getVisibleText(page, '1 of 4 checked').waitFor();
+  await expect(page.getByRole('button', { name: 'Verify' })).toBeInViewport({ ratio: 1 });
+});

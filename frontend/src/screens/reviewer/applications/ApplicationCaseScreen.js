@@ -1,7 +1,9 @@
 import { useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import ApprovalStatusBadge from '../../../components/approvals/ApprovalStatusBadge';
 import DecisionRow from '../../../components/approvals/DecisionRow';
 import { ListCard, Notice, PlaceholderScreen, Screen, Section } from '../../../components/ui';
+import { useFontScale } from '../../../components/ui/fontScale';
 import { useApplicationCase } from '../../../hooks/approvalHooks';
 import { useTranslation } from '../../../i18n';
 import { formatTimeAgo } from '../../../utils/dateFormat';
@@ -13,25 +15,35 @@ import DecisionFooter from './DecisionFooter';
 import DuplicatesCard from './DuplicatesCard';
 import PinSection from './PinSection';
 
+// In a shorter window, the footer would cover the verdict buttons of the expanded document.
+const MIN_HEIGHT_FOR_FOOTER = 660;
+
 /** `queueKind` and `shouldReturn` in the route's params say where a decision leads. */
 export default function ApplicationCaseScreen({ route }) {
   const { applicationId, ...continuation } = route.params;
   const { t } = useTranslation();
   const scrollRef = useRef(null);
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_FOOTER * useFontScale();
   const caseQuery = useApplicationCase(applicationId);
   const application = caseQuery.data;
-  if (!application)
+  if (!application) {
     return <PlaceholderScreen title={t('reviewer.application')} query={caseQuery} />;
+  }
 
   const isMechanic = application.kind === 'mechanic';
-  const isDecidable = application.allowedActions.includes('reject');
+  const hasUnchecked = application.certificates.some(({ verdict }) => verdict === 'pending');
+  const isDecisionInline = isShortWindow && hasUnchecked;
+  const decisionFooter = application.allowedActions.includes('reject') && (
+    <DecisionFooter application={application} {...continuation} />
+  );
+
   return (
     <Screen
       key={applicationId}
       title={isMechanic ? application.applicantName : application.name}
       subtitle={t('reviewer.submitted', { time: formatTimeAgo(application.submittedAt) })}
       headerRight={<ApprovalStatusBadge status={application.status} />}
-      footer={isDecidable && <DecisionFooter application={application} {...continuation} />}
+      footer={!isDecisionInline && decisionFooter}
       scrollRef={scrollRef}
       onRefresh={caseQuery.refetch}
     >
@@ -47,6 +59,7 @@ export default function ApplicationCaseScreen({ route }) {
       <ChangesCard application={application} />
       <ApplicationDetails application={application} />
       <CertificateChecklist application={application} scrollRef={scrollRef} />
+      {isDecisionInline && decisionFooter}
       {!isMechanic && <PinSection application={application} />}
       <ApplicantSection application={application} />
       {application.earlierDecisions.length > 0 && (

@@ -10,6 +10,7 @@ import { getRequestBodies, mockApi } from '../../../../test/mockApi';
 import { pressButton } from '../../../../test/renderScreen';
 
 const CERTIFICATE_PATH = '/certificates/business_registration';
+const DECIDED_CASE = { status: 'approved', decision: buildDecision(), allowedActions: [] };
 
 function buildCertificates(registrationOverrides) {
   return [
@@ -34,6 +35,15 @@ test('expands the next document after a verdict', async () => {
   await pressButton('Verify');
 
   expect(await screen.findByText(/Check: insures Autohaus Lindner/)).toBeOnTheScreen();
+});
+
+test('lists a document that was verified earlier after the new one', async () => {
+  const certificates = buildCertificates({ verdict: 'verified', isCarriedOver: true });
+
+  await renderApplicationCase({ certificates });
+
+  const [firstTitle] = await screen.findAllByText(/^(Business registration|Liability insurance)$/);
+  expect(firstTitle).toHaveTextContent('Liability insurance');
 });
 
 test('shows why a verdict was not saved', async () => {
@@ -107,13 +117,15 @@ test('warns of a pin that is far from the postcode', async () => {
   expect(await screen.findByText(/The pin is far from the postcode/)).toBeOnTheScreen();
 });
 
-test('names the reviewer of a decided case in place of the actions', async () => {
-  await renderApplicationCase({
-    status: 'approved',
-    decision: buildDecision(),
-    allowedActions: [],
-  });
+test('names the reviewer of a decided case', async () => {
+  await renderApplicationCase(DECIDED_CASE);
 
   expect(await screen.findByText(/Miriam Roth/)).toBeOnTheScreen();
+});
+
+test('offers no action on a decided case', async () => {
+  await renderApplicationCase(DECIDED_CASE);
+
+  await screen.findByText('Application approved');
   expect(screen.queryByRole('button', { name: /^(Verify|Reject|Approve)$/ })).toBeNull();
 });

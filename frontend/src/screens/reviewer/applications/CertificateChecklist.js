@@ -6,8 +6,8 @@ import { useTranslation } from '../../../i18n';
 import CertificateCheck from './CertificateCheck';
 
 /**
- * The documents of a case. The first unchecked one is expanded unless the reviewer picks another,
- * and after each verdict the next one scrolls into view.
+ * The documents of a case, with those verified earlier last. The first unchecked one is expanded
+ * unless the reviewer picks another, and after each verdict the next one scrolls into view.
  */
 export default function CertificateChecklist({ application, scrollRef }) {
   const { t } = useTranslation();
@@ -15,9 +15,13 @@ export default function CertificateChecklist({ application, scrollRef }) {
   // Undefined follows the first unchecked document, and null collapses all.
   const [selectedId, setSelectedId] = useState();
   const sectionOffsetRef = useRef(0);
+  const cardOffsetRef = useRef(0);
   const shouldScrollRef = useRef(false);
 
-  const { certificates } = application;
+  const certificates = [
+    ...application.certificates.filter(({ isCarriedOver }) => !isCarriedOver),
+    ...application.certificates.filter(({ isCarriedOver }) => isCarriedOver),
+  ];
   const unchecked = certificates.filter((certificate) => certificate.verdict === 'pending');
   const isCheckable = application.allowedActions.includes('check_certificates');
   const expandedId = selectedId === undefined && isCheckable ? unchecked[0]?.id : selectedId;
@@ -31,7 +35,7 @@ export default function CertificateChecklist({ application, scrollRef }) {
     if (certificateId !== expandedId || !shouldScrollRef.current) return;
     shouldScrollRef.current = false;
     scrollRef.current.scrollTo({
-      y: sectionOffsetRef.current + layout.y,
+      y: sectionOffsetRef.current + cardOffsetRef.current + layout.y,
       animated: !isMotionReduced,
     });
   }
@@ -40,11 +44,15 @@ export default function CertificateChecklist({ application, scrollRef }) {
     sectionOffsetRef.current = event.nativeEvent.layout.y;
   }
 
+  function recordCardOffset(event) {
+    cardOffsetRef.current = event.nativeEvent.layout.y;
+  }
+
   const progress = { checked: certificates.length - unchecked.length, total: certificates.length };
   return (
     <View onLayout={recordSectionOffset}>
       <Section title={t('reviewer.documentsProgress', progress)}>
-        <ListCard>
+        <ListCard onLayout={recordCardOffset}>
           {certificates.map((certificate) => {
             const isExpanded = certificate.id === expandedId;
             return (

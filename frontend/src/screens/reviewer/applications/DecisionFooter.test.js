@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   CASE_PATH,
   mockApplicationCase,
@@ -11,12 +12,31 @@ import { useToastStore } from '../../../stores/toastStore';
 
 const APPROVABLE = { allowedActions: ['check_certificates', 'reject', 'approve'] };
 const APPROVED = { status: 'approved', nextApplicationId: 'application-2' };
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 test('disables "Approve" while a document is unchecked', async () => {
   await renderApplicationCase();
 
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeDisabled();
 });
+
+test.each([
+  [568, 'pending', ['Approve', 'APPLICANT']],
+  [568, 'verified', ['APPLICANT', 'Approve']],
+  [844, 'pending', ['APPLICANT', 'Approve']],
+])(
+  'at a height of %i with a %s document, the order is %j',
+  async (height, verdict, expectedOrder) => {
+    Dimensions.set({ window: { ...DEFAULT_WINDOW, height, fontScale: 1 } });
+
+    await renderApplicationCase({ certificates: [buildCertificate({ verdict })] });
+
+    const texts = await screen.findAllByText(/^(Approve|APPLICANT)$/);
+    expect(texts.map((text) => text.props.children)).toEqual(expectedOrder);
+  },
+);
 
 test('opens the next case of the filtered queue after an approval', async () => {
   mockApi
@@ -45,7 +65,7 @@ test('leads to reinstatement after the renewal of a suspended workshop', async (
   );
 });
 
-test('tells a reviewer who lost the race', async () => {
+test('says that another reviewer decided first', async () => {
   mockApi.onPost(`${CASE_PATH}/approve`).reply(409, { code: 'application_already_decided' });
   await renderApplicationCase(APPROVABLE);
   await screen.findByText('Pending');

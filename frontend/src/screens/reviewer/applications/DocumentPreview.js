@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { Badge, IconTile, Row, Touchable } from '../../../components/ui';
+import { Badge, IconTile, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { colors, radius, spacing, tones } from '../../../theme/tokens';
 import { buildImageSource } from '../../../utils/mediaSources';
@@ -25,19 +25,19 @@ export default function DocumentPreview({ media, title }) {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <Row gap="sm" style={styles.overlay}>
-        {pageCount > 1 && (
-          <Badge tone="brand" label={t('reviewer.pageCount', { count: pageCount })} />
-        )}
+      {pageCount > 1 && (
+        <Badge label={t('reviewer.pageCount', { count: pageCount })} style={styles.pageCount} />
+      )}
+      <View style={styles.expandIcon}>
         <IconTile icon="expand" tone="brand" size={40} />
-      </Row>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    height: 176,
+    aspectRatio: 11 / 6,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.field,
@@ -51,5 +51,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  overlay: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  // At the top it covers the letterhead, and none of the details that the reviewer compares.
+  pageCount: { position: 'absolute', top: spacing.lg, right: spacing.xl },
+  expandIcon: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

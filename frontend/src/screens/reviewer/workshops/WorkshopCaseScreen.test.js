@@ -10,6 +10,11 @@ import {
 import WorkshopCaseScreen from './WorkshopCaseScreen';
 
 const SUSPEND_PATH = '/workshops/workshop-1/suspend';
+const UNINSURED_WORKSHOP = {
+  status: 'suspended',
+  missingKinds: ['liability_insurance'],
+  allowedActions: [],
+};
 
 function renderWorkshopCase(overrides, decisions = []) {
   mockApi.onGet('/workshop-cases/workshop-1').reply(200, buildWorkshopCase(overrides));
@@ -46,14 +51,15 @@ test('sends the reason for a suspension', async () => {
 });
 
 test('names the certificate that blocks reinstatement', async () => {
-  await renderWorkshopCase({
-    status: 'suspended',
-    missingKinds: ['liability_insurance'],
-    allowedActions: [],
-  });
+  await renderWorkshopCase(UNINSURED_WORKSHOP);
 
   expect(await screen.findByText(/renewal first: Liability insurance/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Reinstate' })).toBeDisabled();
+});
+
+test('disables "Reinstate" while a required certificate is missing', async () => {
+  await renderWorkshopCase(UNINSURED_WORKSHOP);
+
+  expect(await screen.findByRole('button', { name: 'Reinstate' })).toBeDisabled();
 });
 
 test('marks a log entry without a reviewer as automatic', async () => {
