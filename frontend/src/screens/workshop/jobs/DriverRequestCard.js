@@ -16,7 +16,7 @@ export default function DriverRequestCard({ job }) {
   return (
     <JobRequestCard
       job={job}
-      right={workshop ? <ChatButton isIcon jobId={job.id} workshopId={workshop.id} /> : null}
+      right={Boolean(workshop) && <ChatButton isIcon jobId={job.id} workshopId={workshop.id} />}
     >
       {job.workshop && (
         <Row wrap gap="sm" justify="space-between">

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildLocation } from '../../../../test/adapters/location';
+import { mockNewApplicant } from '../../../../test/builders/applicant';
 import {
   buildBookedJob,
   buildJob,
@@ -9,6 +10,7 @@ import {
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
 import { fillField, pressButton } from '../../../../test/renderScreen';
 import { renderWorkshopJob } from '../../../../test/renderWorkshopJob';
+import { queryKeys } from '../../../hooks/queryKeys';
 import JobScreen from './JobScreen';
 
 const BOOKED_JOB = buildBookedJob({ allowedActions: ['start_driving', 'cancel'] });
@@ -141,4 +143,14 @@ test.each([
   await renderWorkshopJob(JobScreen, buildBookedJob({ status: 'cancelled', cancelledBy }));
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('tells a mechanic who is removed while the job is open', async () => {
+  const { queryClient } = await renderWorkshopJob(JobScreen, BOOKED_JOB);
+  await screen.findByRole('button', { name: 'Start driving' });
+  mockNewApplicant({ wasRemoved: true });
+
+  await act(() => queryClient.invalidateQueries({ queryKey: queryKeys.membership }));
+
+  expect(await screen.findByText('You are no longer in a team')).toBeOnTheScreen();
 });
