@@ -59,7 +59,12 @@ def seed_login_workshop(context: SeedContext) -> SeededAccount:
         **employee,
     )
     context.create_account(
-        "workshop_member", name="Nina Vogel", status="pending", submitted_hours_ago=5, **employee
+        "workshop_member",
+        email="nina.vogel@example.com",
+        name="Nina Vogel",
+        status="pending",
+        submitted_hours_ago=5,
+        **employee,
     )
     return owner
 
@@ -90,6 +95,7 @@ def seed_unapproved_workshops(context: SeedContext) -> None:
     )
     create_workshop(
         context,
+        email="marco.seidel@example.com",
         status="suspended",
         workshop_name="Blitz Autohilfe",
         name="Marco Seidel",
