@@ -1,4 +1,4 @@
-import { fillField, getVisibleText, pressButton, pressRow } from '../support/actions';
+import { fillField, getVisibleText, openTab, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { acceptOffer, createEmergency, createJobWithStatus, sendOffer } from '../support/jobs';
 import { LARGE_OFFER } from '../support/longValues';
@@ -91,6 +91,14 @@ test("employee's view of a colleague's job and an appointment", async ({
   await bookAppointment(driver, workshop, { days: 2, category: 'brakes' });
   await createJobWithStatus(driver, workshop, 'en_route');
   const page = await openApp(await createAccount('workshop', { workshopId, name: 'Emre Yılmaz' }));
+  await expect(getVisibleText(page, workshop.user.name)).toBeVisible();
+  await captureScreen(page, 'workshop-home-colleague');
+
+  await openTab(page, t('tabs.jobs'));
+  await expect(getVisibleText(page, t('jobStatuses.booked'))).toBeVisible();
+  await captureScreen(page, 'workshop-jobs');
+
+  await openTab(page, t('tabs.home'));
   await pressRow(page, t('jobStatuses.en_route'));
   await expect(getVisibleText(page, workshop.user.name)).toBeVisible();
   await captureScreen(page, 'workshop-job-colleague');

@@ -20,7 +20,7 @@ export default function JobCard({ job, hasWorkshopName, colleagueName, onPress }
       onPress={onPress}
     >
       <JobStatusBadge status={job.status} />
-      {colleagueName && <Badge tone="neutral" icon="person" label={colleagueName} />}
+      {colleagueName && <Badge tone="neutral" icon="build" label={colleagueName} />}
       {job.openOfferCount > 0 && (
         <Badge
           tone="success"

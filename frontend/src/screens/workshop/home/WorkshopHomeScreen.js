@@ -6,8 +6,10 @@ import { useJobs } from '../../../hooks/jobHooks';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useAppointments, useOpenRequests } from '../../../hooks/workshopJobHooks';
 import { useTranslation } from '../../../i18n';
+import { useCurrentUser } from '../../../stores/loginStore';
 import { spacing } from '../../../theme/tokens';
 import { countDaysUntil } from '../../../utils/dateFormat';
+import { getColleagueName } from '../../../utils/names';
 import { joinDetails } from '../../../utils/text';
 import ApprovalNotice from '../application/ApprovalNotice';
 import AppointmentRow from './AppointmentRow';
@@ -20,24 +22,32 @@ import { useRequestAnnouncements } from './useRequestAnnouncements';
 
 const CLOCK_INTERVAL_MS = 30_000;
 
+function sortColleagueJobsLast(jobs, user) {
+  return [
+    ...jobs.filter((job) => !getColleagueName(job, user)),
+    ...jobs.filter((job) => getColleagueName(job, user)),
+  ];
+}
+
 export default function WorkshopHomeScreen() {
   const { t } = useTranslation();
-  const runningJobs = useJobs('running');
-  const requests = useOpenRequests();
-  const appointments = useAppointments();
+  const user = useCurrentUser();
+  const runningJobsQuery = useJobs('running');
+  const requestsQuery = useOpenRequests();
+  const appointmentsQuery = useAppointments();
   const nowMs = useServerTimeMs(CLOCK_INTERVAL_MS);
-  useRequestAnnouncements(requests.data);
+  useRequestAnnouncements(requestsQuery.data);
 
   function buildSections() {
     // Saved data can be days old, so it is filtered again by the current time.
-    const openRequests = requests.data.filter(
+    const openRequests = requestsQuery.data.filter(
       ({ expiresAt }) => !expiresAt || Date.parse(expiresAt) > nowMs,
     );
     const sections = [
       {
         key: 'running',
         title: t('workshopJobs.home.running'),
-        items: runningJobs.data ?? [],
+        items: sortColleagueJobsLast(runningJobsQuery.data, user),
         hasCards: true,
         renderItem: (job) => <RunningJobCard job={job} />,
       },
@@ -52,7 +62,7 @@ export default function WorkshopHomeScreen() {
       {
         key: 'appointments',
         title: t('workshopJobs.home.appointments'),
-        items: appointments.data.filter((job) => countDaysUntil(job.appointmentAt) >= 0),
+        items: appointmentsQuery.data.filter((job) => countDaysUntil(job.appointmentAt) >= 0),
         renderItem: (job) => <AppointmentRow job={job} />,
         empty: <NoAppointmentsCard />,
       },
@@ -60,14 +70,14 @@ export default function WorkshopHomeScreen() {
     return sections.filter(({ items, empty }) => items.length > 0 || empty);
   }
 
-  const unloadedQuery = [requests, appointments].find((query) => !query.data);
-  const refetchLists = () =>
-    Promise.all([runningJobs, requests, appointments].map((query) => query.refetch()));
+  const queries = [runningJobsQuery, requestsQuery, appointmentsQuery];
+  const unloadedQuery = queries.find((query) => !query.data);
+  const refetchLists = () => Promise.all(queries.map((query) => query.refetch()));
 
   return (
     <Screen header={<AvailabilityHeader />} isScrollable={false}>
       <SectionedQueryList
-        query={{ ...(unloadedQuery ?? appointments), refetch: refetchLists }}
+        query={{ ...(unloadedQuery ?? appointmentsQuery), refetch: refetchLists }}
         sections={unloadedQuery ? [] : buildSections()}
         header={
           <Column style={styles.notices}>

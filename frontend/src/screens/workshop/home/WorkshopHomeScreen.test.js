@@ -77,6 +77,24 @@ test("names no mechanic on the user's own running job", async () => {
   expect(await screen.findByRole('button', { name: /Battery/ })).not.toHaveTextContent(/Lena/);
 });
 
+test("lists the user's own running job before a colleague's", async () => {
+  const colleagueJob = buildBookedJob({ id: 'job-2', status: 'in_progress', ...COLLEAGUE });
+  const ownJob = buildBookedJob({ status: 'in_progress', mechanicId: 'user-1' });
+
+  await renderHome({ jobs: [colleagueJob, ownJob] });
+
+  expect(screen.getAllByText(/^Battery/).at(-1)).toHaveTextContent(/Emre Aydın/);
+});
+
+test('shows an error when only the running jobs fail to load', async () => {
+  mockApi.onGet('/jobs').reply(500, { code: 'internal_error' });
+  mockApi.onGet(/requests|appointments/).reply(200, buildPage([]));
+
+  await renderScreen(WorkshopHomeScreen, { role: 'workshop_member' });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
 test('names the colleague who has started an appointment', async () => {
   await renderHome({ appointments: [buildBookedJob({ status: 'in_progress', ...COLLEAGUE })] });
 

@@ -37,14 +37,14 @@ function groupByMonth(payouts) {
 export default function PayoutsScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('all');
-  const payouts = usePayouts(filter);
-  const totals = usePayoutTotals();
-  const refetchPayouts = () => Promise.all([payouts.refetch(), totals.refetch()]);
+  const payoutsQuery = usePayouts(filter);
+  const totalsQuery = usePayoutTotals();
+  const refetchPayouts = () => Promise.all([payoutsQuery.refetch(), totalsQuery.refetch()]);
 
   const header = (
     <Column style={styles.header}>
-      <PayoutsHero totals={totals.data} />
-      {payouts.data && !totals.data && <ErrorNotice error={totals.error} />}
+      <PayoutsHero totals={totalsQuery.data} />
+      {payoutsQuery.data && !totalsQuery.data && <ErrorNotice error={totalsQuery.error} />}
       <SegmentedControl
         options={FILTERS.map((value) => ({ value, label: t(`payouts.filters.${value}`) }))}
         value={filter}
@@ -56,8 +56,8 @@ export default function PayoutsScreen() {
   return (
     <Screen header={<HeroStatusBar />} isScrollable={false}>
       <SectionedQueryList
-        query={{ ...payouts, refetch: refetchPayouts }}
-        sections={groupByMonth(payouts.data ?? [])}
+        query={{ ...payoutsQuery, refetch: refetchPayouts }}
+        sections={groupByMonth(payoutsQuery.data ?? [])}
         header={header}
         empty={
           <EmptyState
