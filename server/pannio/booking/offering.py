@@ -17,7 +17,13 @@ from pannio.jobs.service import notify_driver
 from pannio.offers.models import Offer, OfferStatus
 from pannio.offers.queries import get_offer
 from pannio.offers.schemas import OfferRequest
-from pannio.offers.service import close_offer, create_offer, require_open_offer
+from pannio.offers.service import (
+    close_offer,
+    create_offer,
+    find_identical_offer,
+    renew_offer,
+    require_open_offer,
+)
 from pannio.workshops.models import WorkshopMember
 from pannio.workshops.queries import lock_workshop
 from pannio.workshops.visibility import is_member_approved, is_workshop_approved
@@ -45,8 +51,14 @@ def set_availability(
 def submit_offer(
     session: Session, job: Job, member: WorkshopMember, request: OfferRequest, now: datetime
 ) -> Offer:
-    """The caller holds the row locks of the workshop and of `job`."""
+    """Send an offer, or renew the open one if it has the same terms, as it has after a retry.
+
+    The caller holds the row locks of the workshop and of `job`.
+    """
     enforce_rate_limit(session, OFFER_RATE_LIMIT, f"{member.workshop_id}:{job.id}", now)
+    if offer := find_identical_offer(session, job, member.workshop_id, request, now):
+        renew_offer(session, offer, now)
+        return offer
     offer = create_offer(session, job, member.workshop_id, request, now)
     add_offer_card(session, offer, member.user_id)
     notify_driver(session, job, "offer_received", now, amount_cents=offer.total_cents)

@@ -19,7 +19,7 @@ class OfferStatus(StrEnum):
 
 
 class Offer(Entity):
-    """Only `status` ever changes, and only under the job's row lock."""
+    """Only `status` and `expires_at` change, and only under the job's row lock."""
 
     __tablename__ = "offers"
     __table_args__ = (

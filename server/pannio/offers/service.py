@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from pannio.core.errors import ValidationFailedError
@@ -12,12 +13,23 @@ from pannio.jobs.deadlines import REQUEST_TTL
 from pannio.jobs.models import Job, JobStatus, JobType
 from pannio.offers.errors import OfferNotOpenError
 from pannio.offers.models import Offer, OfferStatus
-from pannio.offers.queries import list_open_offers
+from pannio.offers.queries import IS_OPEN_OFFER, list_open_offers
 from pannio.offers.schemas import OfferRequest
 from pannio.workshops.visibility import list_approved_mechanic_ids
 
 OFFER_TTLS = {JobType.EMERGENCY: timedelta(minutes=20), JobType.SERVICE: timedelta(hours=48)}
 MAX_SLOT_LEAD_TIME = timedelta(days=180)
+
+
+def find_identical_offer(
+    session: Session, job: Job, workshop_id: UUID, request: OfferRequest, now: datetime
+) -> Offer | None:
+    """Return the unexpired open offer of `workshop_id` if it has the terms of `request`."""
+    return session.scalar(
+        select(Offer)
+        .filter_by(job_id=job.id, workshop_id=workshop_id, **dict(request))
+        .where(IS_OPEN_OFFER, Offer.expires_at > now)
+    )
 
 
 def create_offer(
@@ -27,7 +39,6 @@ def create_offer(
     for open_offer in list_open_offers(session, job.id):
         if open_offer.workshop_id == workshop_id:
             close_offer(session, open_offer, OfferStatus.SUPERSEDED, now)
-    latest_expiry = request.slot_start or job.created_at + REQUEST_TTL
     offer = Offer(
         job=job,
         workshop_id=workshop_id,
@@ -38,13 +49,23 @@ def create_offer(
         note=request.note,
         status=OfferStatus.OPEN,
         created_at=now,
-        expires_at=min(now + OFFER_TTLS[job.type], latest_expiry),
+        expires_at=compute_offer_expiry(job, request.slot_start, now),
     )
     session.add(offer)
     session.flush()
     update_request_expiry(session, job)
     publish_offer_event(session, offer, now)
     return offer
+
+
+def renew_offer(session: Session, offer: Offer, now: datetime) -> None:
+    offer.expires_at = compute_offer_expiry(offer.job, offer.slot_start, now)
+    update_request_expiry(session, offer.job)
+    publish_offer_event(session, offer, now)
+
+
+def compute_offer_expiry(job: Job, slot_start: datetime | None, now: datetime) -> datetime:
+    return min(now + OFFER_TTLS[job.type], slot_start or job.created_at + REQUEST_TTL)
 
 
 def validate_offer(job: Job, request: OfferRequest, now: datetime) -> None:

@@ -46,8 +46,13 @@ def test_slot_must_be_in_the_future(workshop_client, service_job_id):
     assert response.json()["fields"] == {"slotStart": "in_past"}
 
 
-def test_new_offer_supersedes_the_open_one(driver_client, workshop_client, job_id, open_offer):
-    create_offer(workshop_client, job_id, labourCents=10_000)
+@pytest.mark.parametrize(
+    "terms", [{"partsCents": 0}, {"labourCents": 10_000}, {"etaMin": 30}, {"note": "With towing"}]
+)
+def test_new_terms_supersede_the_open_offer(
+    driver_client, workshop_client, job_id, open_offer, terms
+):
+    create_offer(workshop_client, job_id, **terms)
 
     assert get_offer_status(driver_client, open_offer) == "superseded"
 
