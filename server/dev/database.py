@@ -40,14 +40,14 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
         raise SystemExit(f"Cannot connect to PostgreSQL at DATABASE_URL={url}: {cause}") from None
 
 
-def prepare_database(database_url: str) -> None:
+def prepare_database(database_url: str, revision: str = "head") -> None:
     """Create the database if it is missing, migrate it, and add the fakes' tables."""
     database_name = str(make_url(database_url).database)
     with connect_to_server(database_url) as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if connection.execute(query, [database_name]).fetchone() is None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
-    upgrade_database(database_url)
+    upgrade_database(database_url, revision)
     engine = create_engine(parse_database_url(database_url), poolclass=NullPool)
     with engine.begin() as transaction:
         transaction.execute(CreateSchema("dev", if_not_exists=True))
@@ -65,14 +65,16 @@ def delete_all_rows(engine: Engine) -> None:
     names = [*Base.metadata.tables, *tables.metadata.tables]
     deletes = ", ".join(f"t{index} AS (DELETE FROM {name})" for index, name in enumerate(names))
     with engine.begin() as connection:
+        connection.execute(text("ALTER TABLE decisions DISABLE TRIGGER refuse_row_change"))
         connection.execute(text(f"WITH {deletes} SELECT 1"))
+        connection.execute(text("ALTER TABLE decisions ENABLE TRIGGER refuse_row_change"))
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of `DATABASE_URL`."""
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database at `revision`, on the server of `DATABASE_URL`."""
     url = replace_database_name(get_dev_database_url(), f"pannio_test_{uuid4().hex[:12]}")
-    prepare_database(url)
+    prepare_database(url, revision)
     try:
         yield url
     finally:

@@ -46,7 +46,7 @@ def engine(database_url):
 
 
 @pytest.fixture
-def empty_database(engine):
+def prepared_database(engine):
     delete_all_rows(engine)
 
 
@@ -83,7 +83,7 @@ def push_sender(engine):
 
 
 @pytest.fixture
-def runtime(empty_database, settings, clock, mailer, storage, payment_service, push_sender):
+def runtime(prepared_database, settings, clock, mailer, storage, payment_service, push_sender):
     """A test module replaces a provider by overriding the fixture of that name."""
     providers = Providers(clock, mailer, storage, payment_service, push_sender)
     database = Database(settings.database_url, settings.database_pool_size)

@@ -22,6 +22,8 @@ class User(Entity):
     email: Mapped[str] = mapped_column(unique=True)
     # Empty once the account is anonymised.
     name: Mapped[str]
+    # The name that a reviewer last compared with a mechanic's qualification. Drivers see only this.
+    verified_name: Mapped[str] = mapped_column(server_default="")
     language: Mapped[Language]
     password_hash: Mapped[str | None]
     created_at: Mapped[datetime]

@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
+from pannio.accounts.queries import lock_user
 from pannio.approvals.decision_log import record_decision
 from pannio.approvals.errors import CertificatesNotVerifiedError
 from pannio.approvals.expiry import compute_next_reminder_time, refresh_approval_expiry
 from pannio.approvals.models import Application, ApplicationKind, ApplicationStatus, DecisionAction
 from pannio.approvals.notifications import notify_member, notify_owner
-from pannio.approvals.queries import lock_pending_application
+from pannio.approvals.queries import get_application, lock_pending_application
 from pannio.approvals.request_schemas import RejectionRequest
 from pannio.approvals.requirements import is_approvable
 from pannio.approvals.suspension import suspend_workshop_if_expired
@@ -23,6 +24,7 @@ from pannio.workshops.models import MemberStatus, Workshop, WorkshopStatus
 def approve_application(
     session: Session, application_id: UUID, reviewer_id: UUID, now: datetime
 ) -> Application:
+    lock_user(session, get_application(session, application_id).member.user_id)
     application = lock_pending_application(session, application_id)
     if not is_approvable(application, now):
         raise CertificatesNotVerifiedError(
@@ -73,6 +75,7 @@ def apply_approval(session: Session, application: Application, now: datetime) ->
     application.decided_at = now
     member = application.member
     member.status = MemberStatus.APPROVED
+    member.user.verified_name = application.applicant_name
     if application.kind is ApplicationKind.INITIAL:
         member.workshop.status = WorkshopStatus.APPROVED
         member.workshop.approved_at = now

@@ -94,7 +94,10 @@ class Application(Entity):
 
 
 class Decision(Entity):
-    """An entry of the append-only log of who decided what, when and why."""
+    """An entry of the log of who decided what, when and why.
+
+    Triggers refuse every change, except that an anonymisation clears `reason` and `application_id`.
+    """
 
     __tablename__ = "decisions"
     __table_args__ = (Index(None, "workshop_id", "created_at", "id"),)

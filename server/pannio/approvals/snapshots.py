@@ -84,12 +84,16 @@ def get_content_key(certificate: Certificate) -> tuple[UUID, str, str, date, dat
 def carry_over_verdicts(session: Session, application: Application) -> None:
     """Verify each certificate whose latest verdict under the same name and address is `verified`.
 
-    `application` must not be in `session` yet.
+    A qualification also needs the same applicant name. `application` must not be in `session` yet.
     """
     has_same_identity = (
         (Application.name == application.name)
         & (Application.address == application.address)
         & (Application.postcode == application.postcode)
+        & (
+            (Certificate.kind != CertificateKind.QUALIFICATION)
+            | (Application.applicant_name == application.applicant_name)
+        )
     )
     earlier_rows = session.execute(
         select(Certificate, has_same_identity)

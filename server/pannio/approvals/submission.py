@@ -95,12 +95,15 @@ def create_pending_workshop(
 
 
 def require_difference(session: Session, application: Application) -> None:
-    """Refuse an application that repeats the approved details and certificates."""
+    """Refuse an application that repeats the approved details, certificates and name."""
     member = application.member
     current_keys = set(map(get_content_key, list_member_certificates(session, member.id)))
-    has_same_certificates = current_keys == set(map(get_content_key, application.certificates))
     live_details = BusinessDetails.model_validate(member.workshop)
-    if has_same_certificates and live_details == BusinessDetails.model_validate(application):
+    if (
+        current_keys == set(map(get_content_key, application.certificates))
+        and live_details == BusinessDetails.model_validate(application)
+        and member.user.verified_name == application.applicant_name
+    ):
         raise ApplicationUnchangedError(f"member_id={member.id} submitted only approved values")
 
 

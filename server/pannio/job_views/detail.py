@@ -87,7 +87,7 @@ def add_booking_fields(session: Session, detail: JobDetail, job: Job, signer: Me
     detail.accepted_offer_id = job.accepted_offer_id
     detail.workshop = BookedWorkshop.model_validate(job.workshop)
     detail.mechanic_id = job.mechanic_id
-    detail.mechanic_name = job.mechanic.name if job.mechanic else None
+    detail.mechanic_name = job.mechanic.verified_name if job.mechanic else None
     detail.appointment_at = job.appointment_at
     detail.payment = PaymentResponse.model_validate(find_booking_payment(session, job.id))
     detail.completion_note = job.completion_note

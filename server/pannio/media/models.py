@@ -32,3 +32,12 @@ class Media(Entity):
     created_at: Mapped[datetime]
     # When the worker next deletes the upload unless a row refers to it.
     check_attachment_at: Mapped[datetime | None]
+
+
+class PendingUpload(Entity):
+    """Names a storage directory from before its first file until its `Media` row replaces it."""
+
+    __tablename__ = "pending_uploads"
+
+    # When the worker deletes the directory, because the upload failed or its process died.
+    expires_at: Mapped[datetime] = mapped_column(index=True)

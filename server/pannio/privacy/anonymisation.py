@@ -33,7 +33,7 @@ def anonymise_user(session: Session, storage: Storage, user: User, now: datetime
     session.execute(delete(EmailCode).where(EmailCode.email == user.email))
     # The reserved domain receives no mail and fails the validation of every sign-in request.
     user.email = f"{user.id}@deleted.invalid"
-    user.name = ""
+    user.name = user.verified_name = ""
     user.password_hash = None
     # Last, because a rollback cannot restore files.
     for media in session.scalars(select(Media).where(Media.owner_id == user.id)).all():

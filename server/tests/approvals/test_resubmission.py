@@ -9,6 +9,7 @@ from tests.support.applications import (
     get_case,
     get_verdicts,
     get_workshop_case,
+    list_unchecked_kinds,
     reject_application,
     resubmit_application,
 )
@@ -21,11 +22,6 @@ def rejected_client(pending_client, reviewer_client):
     check_certificates(reviewer_client, pending_client.application_id, "liability_insurance")
     read_json(reject_application(reviewer_client, pending_client.application_id))
     return pending_client
-
-
-def list_unchecked_kinds(response):
-    verdicts = get_verdicts(read_json(response))
-    return [kind for kind, verdict in verdicts.items() if verdict == "pending"]
 
 
 def test_applicant_reads_the_reason_for_a_rejected_certificate(rejected_client):

@@ -77,6 +77,11 @@ def get_verdicts(application):
     return {item["kind"]: item["verdict"] for item in application["certificates"]}
 
 
+def list_unchecked_kinds(response):
+    verdicts = get_verdicts(read_json(response))
+    return [kind for kind, verdict in verdicts.items() if verdict == "pending"]
+
+
 def list_certificate_ids(reviewer_client, application_id):
     return [item["id"] for item in get_case(reviewer_client, application_id)["certificates"]]
 

@@ -7,11 +7,12 @@ import { REQUIRED_TEXT } from '../../../utils/forms';
 export default function NameSheet({ user, onClose }) {
   const { t } = useTranslation();
   const mutation = useUpdateProfile();
+  const hint = user.role === 'workshop_member' ? t('profile.verifiedNameHint') : undefined;
   return (
     <FieldSheet
       isVisible
       title={t('profile.changeName')}
-      field={{ as: NameField, name: 'name', rules: REQUIRED_TEXT, autoFocus: true }}
+      field={{ as: NameField, name: 'name', rules: REQUIRED_TEXT, hint, autoFocus: true }}
       defaultValue={user.name}
       mutation={mutation}
       successMessage={t('profile.nameSaved')}

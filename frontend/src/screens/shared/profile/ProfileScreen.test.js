@@ -44,6 +44,17 @@ test('shows the new name after saving it', async () => {
   expect(await screen.findByRole('heading', { name: 'Lena Roth' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['workshop_member', 1],
+  ['driver', 0],
+])('shows a %s %i hints that drivers see the checked name', async (role, expectedCount) => {
+  await renderProfile({ role });
+
+  await pressButton(/Name/);
+
+  expect(screen.queryAllByText(/Drivers see the name that we checked/)).toHaveLength(expectedCount);
+});
+
 test('keeps the typed name when the server is unreachable', async () => {
   await renderProfile();
   mockApi.onPatch('/me').networkError();
