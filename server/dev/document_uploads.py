@@ -27,7 +27,8 @@ def process_document(document: SampleDocument) -> ProcessedDocument:
     with TemporaryDirectory() as directory:
         root_directory = Path(directory)
         storage = DiskStorage(root_directory)
-        media = store_media(storage, uuid4(), BytesIO(content), file_name, datetime.now(UTC))
+        media_id, owner_id, now = uuid4(), uuid4(), datetime.now(UTC)
+        media = store_media(storage, media_id, owner_id, BytesIO(content), file_name, now)
         contents_by_key = {
             path.relative_to(root_directory).as_posix(): path.read_bytes()
             for path in root_directory.glob("*/*")

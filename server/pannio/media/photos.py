@@ -5,18 +5,14 @@ from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from pannio.media.conversion import (
-    MEBIBYTE,
     MediaProperties,
-    check_file_size,
     check_pixel_count,
     save_jpeg,
     save_thumbnail,
 )
-from pannio.media.errors import FileTruncatedError, PhotoTooLargeError, TooManyPixelsError
-from pannio.media.models import MediaKind
-from pannio.media.variants import ORIGINAL_VARIANTS
+from pannio.media.errors import FileTruncatedError, TooManyPixelsError
+from pannio.media.variants import PHOTO_VARIANT
 
-MAX_PHOTO_BYTES = 10 * MEBIBYTE
 MAX_PHOTO_EDGE_PX = 2560
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 
@@ -24,11 +20,10 @@ register_heif_opener()
 
 
 def convert_photo(source: BinaryIO, output_directory: Path) -> MediaProperties:
-    check_file_size(source, MAX_PHOTO_BYTES, PhotoTooLargeError)
     photo = decode_upright_photo(source)
-    save_jpeg(photo, output_directory / ORIGINAL_VARIANTS[MediaKind.PHOTO])
+    save_jpeg(photo, output_directory / PHOTO_VARIANT)
     save_thumbnail(photo, output_directory)
-    return MediaProperties(MediaKind.PHOTO, photo.width, photo.height)
+    return MediaProperties(photo.width, photo.height)
 
 
 def decode_upright_photo(source: BinaryIO) -> Image.Image:

@@ -1,13 +1,11 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Request
 from fastapi.responses import FileResponse
-from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect
@@ -16,14 +14,14 @@ from pannio.accounts.dependencies import CurrentUser, DetachedUser
 from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession
 from pannio.core.errors import NotFoundError, ValidationFailedError
 from pannio.core.rate_limits import RateLimit, enforce_rate_limit
+from pannio.core.runtime import Runtime
 from pannio.media.errors import translate_full_disk
+from pannio.media.file_types import MAX_VIDEO_BYTES
 from pannio.media.models import Media, MediaKind
 from pannio.media.queries import get_owned_media
 from pannio.media.schemas import MediaResponse
-from pannio.media.service import store_media
+from pannio.media.service import complete_upload, create_pending_upload, store_media
 from pannio.media.signing import SIGNED_URL_TTL, RequestMediaSigner
-from pannio.media.videos import MAX_VIDEO_BYTES
-from pannio.providers.storage import Storage
 
 UPLOAD_RATE_LIMIT = RateLimit("upload", max_hits=120, window=timedelta(minutes=10))
 MAX_CONCURRENT_CONVERSIONS = 2
@@ -39,7 +37,7 @@ UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": 
 UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
 
 router = APIRouter(tags=["media"])
-# A separate pool bounds the memory of decoders and leaves the request threads to other routes.
+# A separate pool bounds the converter processes and leaves the request threads to other routes.
 conversion_executor = ThreadPoolExecutor(MAX_CONCURRENT_CONVERSIONS, "media-conversion")
 
 
@@ -53,30 +51,33 @@ async def upload_media(
     now: CurrentTime,
 ) -> MediaResponse:
     """Store a photo (10 MiB), a video (60 s, 100 MiB) or a PDF (20 pages, 20 MiB)."""
-    storage = runtime.providers.storage
     await runtime.database.run_transaction(enforce_rate_limit, UPLOAD_RATE_LIMIT, user.id, now)
-    media = await receive_media(request, storage, user.id, now)
-    try:
-        await runtime.database.run_transaction(Session.add, media)
-    except SQLAlchemyError:
-        await run_in_threadpool(storage.delete_directory, str(media.id))
-        raise
-    return signer.sign_media(media)
-
-
-async def receive_media(request: Request, storage: Storage, owner_id: UUID, now: datetime) -> Media:
     try:
         with translate_full_disk():
             async with request.form(max_files=1, max_fields=1) as form:
                 file = form.get("file")
                 if not isinstance(file, UploadFile):
                     raise ValidationFailedError("file is missing", fields={"file": "required"})
-                conversion = conversion_executor.submit(
-                    store_media, storage, owner_id, file.file, file.filename or "", now
-                )
-                return await asyncio.wrap_future(conversion)
+                return signer.sign_media(await save_upload(runtime, user.id, file))
     except ClientDisconnect as error:
         raise ValidationFailedError("client disconnected during the upload") from error
+
+
+async def save_upload(runtime: Runtime, owner_id: UUID, file: UploadFile) -> Media:
+    storage = runtime.providers.storage
+    # Receiving the body can take minutes, so the request's time is out of date.
+    now = runtime.providers.clock.get_current_time()
+    media_id = await runtime.database.run_transaction(create_pending_upload, now)
+    try:
+        conversion = conversion_executor.submit(
+            store_media, storage, media_id, owner_id, file.file, file.filename or "", now
+        )
+        media = await asyncio.wrap_future(conversion)
+        await runtime.database.run_transaction(complete_upload, media)
+    except Exception:
+        await run_in_threadpool(storage.delete_directory, str(media_id))
+        raise
+    return media
 
 
 @router.get("/media/{media_id}")

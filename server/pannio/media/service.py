@@ -1,93 +1,75 @@
 import hashlib
-import re
-from collections.abc import Callable
-from dataclasses import asdict
 from datetime import datetime, timedelta
 from pathlib import Path, PureWindowsPath
-from tempfile import TemporaryDirectory
 from typing import BinaryIO
 from urllib.parse import unquote
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from pannio.media.conversion import MEBIBYTE, MediaProperties
-from pannio.media.errors import FileUnsupportedError
-from pannio.media.models import Media
-from pannio.media.pdfs import convert_pdf
-from pannio.media.photos import convert_photo
-from pannio.media.videos import convert_video
+from pannio.media.converter_pool import convert_file
+from pannio.media.file_types import check_file_size, detect_media_kind
+from pannio.media.models import Media, PendingUpload
 from pannio.providers.storage import Storage
 
+PENDING_UPLOAD_TTL = timedelta(hours=1)
 # Long enough for an application draft that waits for a missing document.
 UNATTACHED_MEDIA_TTL = timedelta(days=30)
 MAX_FILE_NAME_LENGTH = 120
-HEADER_BYTES = 1024
 
-Converter = Callable[[BinaryIO, Path], MediaProperties]
 
-# In this order, because HEIF and MP4 share the `ftyp` box.
-CONVERTERS_BY_SIGNATURE: dict[bytes, Converter] = {
-    rb"\xff\xd8\xff|\x89PNG|RIFF....WEBP|....ftyp(hei|hev|mif1|msf1)": convert_photo,
-    rb"....(ftyp(?!avi)|moov|mdat|wide)|\x1a\x45\xdf\xa3": convert_video,
-    rb".*%PDF-": convert_pdf,
-}
+def create_pending_upload(session: Session, now: datetime) -> UUID:
+    """Return the id for `store_media`. The caller commits before it writes any file."""
+    upload = PendingUpload(expires_at=now + PENDING_UPLOAD_TTL)
+    session.add(upload)
+    session.flush()
+    return upload.id
 
 
 def store_media(
-    storage: Storage, owner_id: UUID, source: BinaryIO, file_name: str, now: datetime
+    storage: Storage,
+    media_id: UUID,
+    owner_id: UUID,
+    source: BinaryIO,
+    file_name: str,
+    now: datetime,
 ) -> Media:
-    """Convert `source`, save its files, and return the row for the caller to add to a session."""
-    media_id = uuid4()
-    convert_source = select_converter(source)
-    content_hash = compute_content_hash(source)
-    with TemporaryDirectory() as output_directory:
-        properties = convert_source(source, Path(output_directory))
-        save_directory(storage, media_id, Path(output_directory))
-    return Media(
+    """Convert `source` into the directory of `media_id`, and return the row to insert."""
+    kind = detect_media_kind(source)
+    check_file_size(source, kind)
+    source.seek(0)
+    source_key = f"{media_id}/source"
+    storage.save_file(source_key, source)
+    source_path = storage.get_path(source_key)
+    media = Media(
         id=media_id,
         owner_id=owner_id,
+        kind=kind,
         file_name=sanitise_file_name(file_name),
-        content_hash=content_hash,
+        content_hash=compute_content_hash(source_path),
         created_at=now,
         check_attachment_at=now + UNATTACHED_MEDIA_TTL,
-        **asdict(properties),
+        **convert_file(kind, source_path),
     )
+    source_path.unlink()
+    return media
 
 
-def delete_media(session: Session, storage: Storage, media: Media) -> None:
+def complete_upload(session: Session, media: Media) -> None:
+    session.delete(session.get_one(PendingUpload, media.id, with_for_update=True))
+    session.add(media)
+
+
+def delete_media(session: Session, storage: Storage, media: Media | PendingUpload) -> None:
     """Delete the row and then the files, so that a foreign key violation loses no file."""
     session.delete(media)
     session.flush()
     storage.delete_directory(str(media.id))
 
 
-def select_converter(source: BinaryIO) -> Converter:
-    """Choose by content. The name and the declared type of an upload are not trusted."""
-    source.seek(0)
-    header = source.read(HEADER_BYTES)
-    for signature, converter in CONVERTERS_BY_SIGNATURE.items():
-        if re.match(signature, header, re.DOTALL):
-            return converter
-    raise FileUnsupportedError("expected JPEG, PNG, WebP, HEIF, MP4, QuickTime, WebM or PDF")
-
-
-def compute_content_hash(source: BinaryIO) -> str:
-    source.seek(0)
-    digest = hashlib.sha256()
-    while chunk := source.read(MEBIBYTE):
-        digest.update(chunk)
-    return digest.hexdigest()
-
-
-def save_directory(storage: Storage, media_id: UUID, directory: Path) -> None:
-    try:
-        for path in directory.iterdir():
-            with path.open("rb") as content:
-                storage.save_file(f"{media_id}/{path.name}", content)
-    except OSError:
-        storage.delete_directory(str(media_id))
-        raise
+def compute_content_hash(path: Path) -> str:
+    with path.open("rb") as file:
+        return hashlib.file_digest(file, "sha256").hexdigest()
 
 
 def sanitise_file_name(file_name: str) -> str:

@@ -8,11 +8,22 @@ from fastapi import Depends, Request
 
 from pannio.core.dependencies import AppRuntime, CurrentTime
 from pannio.core.errors import NotFoundError
-from pannio.media.models import Media
+from pannio.media.models import Media, MediaKind
 from pannio.media.schemas import MediaResponse
-from pannio.media.variants import ORIGINAL_VARIANTS, THUMBNAIL_VARIANT, build_page_variant
+from pannio.media.variants import (
+    PDF_VARIANT,
+    PHOTO_VARIANT,
+    THUMBNAIL_VARIANT,
+    VIDEO_VARIANT,
+    build_page_variant,
+)
 
 SIGNED_URL_TTL = timedelta(hours=1)
+ORIGINAL_VARIANTS = {
+    MediaKind.PHOTO: PHOTO_VARIANT,
+    MediaKind.VIDEO: VIDEO_VARIANT,
+    MediaKind.PDF: PDF_VARIANT,
+}
 
 
 @dataclass(frozen=True)

@@ -1,12 +1,8 @@
 """The names of an upload's files, in its storage directory and in its URLs."""
 
-from pannio.media.models import MediaKind
-
-ORIGINAL_VARIANTS = {
-    MediaKind.PHOTO: "original.jpg",
-    MediaKind.VIDEO: "original.mp4",
-    MediaKind.PDF: "original.pdf",
-}
+PHOTO_VARIANT = "original.jpg"
+VIDEO_VARIANT = "original.mp4"
+PDF_VARIANT = "original.pdf"
 THUMBNAIL_VARIANT = "thumbnail.jpg"
 
 

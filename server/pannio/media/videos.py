@@ -8,23 +8,18 @@ from PIL import Image
 
 from pannio.media.conversion import (
     MAX_PIXEL_COUNT,
-    MEBIBYTE,
     MediaProperties,
-    check_file_size,
     check_pixel_count,
     save_thumbnail,
 )
 from pannio.media.errors import (
     FileTruncatedError,
     FileUnsupportedError,
-    VideoTooLargeError,
     VideoTooLongError,
     translate_full_disk,
 )
-from pannio.media.models import MediaKind
-from pannio.media.variants import ORIGINAL_VARIANTS
+from pannio.media.variants import VIDEO_VARIANT
 
-MAX_VIDEO_BYTES = 100 * MEBIBYTE
 MAX_VIDEO_SECONDS = 60
 # A camera that is told to stop at the limit records a few more frames.
 DURATION_TOLERANCE_SECONDS = 0.5
@@ -39,8 +34,7 @@ INPUT_OPTIONS = {
 
 
 def convert_video(source: BinaryIO, output_directory: Path) -> MediaProperties:
-    check_file_size(source, MAX_VIDEO_BYTES, VideoTooLargeError)
-    output_path = output_directory / ORIGINAL_VARIANTS[MediaKind.VIDEO]
+    output_path = output_directory / VIDEO_VARIANT
     try:
         with (
             translate_full_disk(),
@@ -53,9 +47,7 @@ def convert_video(source: BinaryIO, output_directory: Path) -> MediaProperties:
     except (av.FFmpegError, ValueError) as error:
         raise FileTruncatedError(f"video remuxing raised {type(error).__name__}") from error
     save_thumbnail(poster, output_directory)
-    return MediaProperties(
-        MediaKind.VIDEO, poster.width, poster.height, duration_seconds=duration_seconds
-    )
+    return MediaProperties(poster.width, poster.height, duration_seconds=duration_seconds)
 
 
 def get_codec_name(stream: Stream) -> str | None:

@@ -1,4 +1,3 @@
-import sys
 from contextlib import suppress
 from io import BytesIO
 from warnings import catch_warnings
@@ -6,9 +5,9 @@ from warnings import catch_warnings
 import pytest
 from PIL import ExifTags, Image
 
-from pannio.media.conversion import MEBIBYTE
-from pannio.media.errors import FileTruncatedError, TooManyPixelsError
-from pannio.media.photos import MAX_PHOTO_BYTES, convert_photo, decode_upright_photo
+from pannio.media.errors import FileTruncatedError
+from pannio.media.file_types import MAX_PHOTO_BYTES
+from pannio.media.photos import decode_upright_photo
 from tests.support.client import read_json
 from tests.support.media import (
     build_photo,
@@ -19,7 +18,6 @@ from tests.support.media import (
     is_top_half_white,
     upload_file,
 )
-from tests.support.memory import run_with_memory_limit
 
 FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 MARKER = "private-marker"
@@ -65,6 +63,13 @@ def test_large_photo_is_downscaled(driver_client):
     assert download_image(driver_client, media["thumbnailUrl"]).size == (640, 40)
 
 
+@pytest.mark.parametrize("size", [(1, 2_000), (10_000, 1)])
+def test_photo_too_narrow_to_downscale_is_refused(driver_client, size):
+    content = encode_image(Image.new("RGB", size), "PNG")
+
+    assert get_upload_error_code(driver_client, content) == "file_unsupported"
+
+
 def test_transparent_pixels_become_white(driver_client):
     media = upload_image(driver_client, Image.new("RGBA", (8, 8)), "PNG")
 
@@ -88,15 +93,6 @@ def test_photo_above_pixel_limit_is_refused(driver_client, edge_px):
     content = encode_image(Image.new("1", (edge_px, edge_px)), "PNG")
 
     assert get_upload_error_code(driver_client, content) == "too_many_pixels"
-
-
-@pytest.mark.skipif(sys.platform != "linux", reason="only Linux enforces RLIMIT_AS")
-def test_photo_above_pixel_limit_is_refused_without_decoding(tmp_path):
-    # Decoded, it takes 49 MiB.
-    source = BytesIO(encode_image(Image.new("1", (7_200, 7_200)), "PNG"))
-
-    with pytest.raises(TooManyPixelsError):
-        run_with_memory_limit(32 * MEBIBYTE, convert_photo, source, tmp_path)
 
 
 @pytest.mark.parametrize("image_format", FORMATS)

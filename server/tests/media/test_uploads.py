@@ -2,6 +2,7 @@ import errno
 
 import pytest
 
+from pannio.media.converter_pool import convert_file
 from pannio.media.router import UPLOAD_RATE_LIMIT
 from tests.support.client import read_json
 from tests.support.media import build_photo, get_upload_error_code, upload_file, upload_photo
@@ -29,10 +30,15 @@ def test_anonymous_upload_is_refused_before_body_is_read(anonymous_client):
     assert list(body_chunks) == [b"unread"]
 
 
-def test_conversion_holds_no_database_connection(driver_client, runtime, storage, monkeypatch):
+def test_conversion_holds_no_database_connection(driver_client, runtime, monkeypatch):
     connection_counts = set()
     pool = runtime.database.engine.pool
-    monkeypatch.setattr(storage, "save_file", lambda *_: connection_counts.add(pool.checkedout()))
+
+    def count_connections_and_convert(*arguments):
+        connection_counts.add(pool.checkedout())
+        return convert_file(*arguments)
+
+    monkeypatch.setattr("pannio.media.service.convert_file", count_connections_and_convert)
 
     upload_photo(driver_client)
 

@@ -6,6 +6,7 @@ import pytest
 
 from pannio.media import videos
 from pannio.media.errors import FileTruncatedError
+from pannio.media.file_types import MAX_VIDEO_BYTES
 from tests.support.media import (
     build_video,
     download_image,
@@ -63,7 +64,7 @@ def test_video_of_61_seconds_is_refused(driver_client):
 
 
 def test_video_above_size_limit_is_refused(driver_client):
-    content = build_video().ljust(videos.MAX_VIDEO_BYTES + 1, b"\0")
+    content = build_video().ljust(MAX_VIDEO_BYTES + 1, b"\0")
 
     assert get_upload_error_code(driver_client, content) == "video_too_large"
 

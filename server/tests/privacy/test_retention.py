@@ -31,6 +31,7 @@ UNCHANGED_TABLES = {
     "job_status_changes",
     "payment_operations",
     "payments",
+    "pending_uploads",
     "rate_limit_counters",
     "workshop_members",
 }

@@ -60,6 +60,7 @@ def create_marked_account(create_client, party, **options):
     client.marker = marker
     read_json(client.patch("/me", json={"avatarMediaId": upload_marked_photo(client)}))
     read_json(upload_file(client, build_marked_pdf(client), "unattached.pdf"))
+    upload_file(client, f"%PDF-{marker}".encode(), "truncated.pdf")
     register_device(client, marker)
     request_email_link(client, client.email).raise_for_status()
     submit_code(client, client.email, "incorrect")
