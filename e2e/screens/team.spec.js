@@ -2,6 +2,7 @@ import { fillField, getVisibleText, openTab, pressButton, pressRow } from '../su
 import { addCertificate } from '../support/applicant';
 import { expect, test } from '../support/fixtures';
 import { LONG_WORKSHOP_NAME } from '../support/longValues';
+import { startWithPushPermission } from '../support/push';
 
 let owner;
 
@@ -63,7 +64,7 @@ test("an employee's team", async ({ createAccount, openApp, captureScreen, t }) 
 test('an invited mechanic', async ({ createAccount, openApp, captureScreen, t }) => {
   const mechanic = await createAccount('workshop', { hasWorkshop: false, name: 'Emre Aydın' });
   await inviteMechanic(mechanic.email);
-  const page = await openApp(mechanic);
+  const page = await openApp(mechanic, startWithPushPermission('undetermined'));
   await expect(getVisibleText(page, t('application.documentNames.qualification'))).toBeVisible();
   await captureScreen(page, 'mechanic-invited');
 
