@@ -18,6 +18,8 @@ from pannio.workshops.certificate_queries import list_current_certificates, list
 from pannio.workshops.models import MemberStatus, Workshop, WorkshopMember, WorkshopStatus
 
 MAX_SORTED_MATCHES = 500
+SAMPLE_SIZE = 200
+MIN_COMMON_SAMPLE_MATCHES = 20
 
 
 def list_workshop_cases(
@@ -38,17 +40,26 @@ def list_workshop_cases(
 def build_workshop_search_filter(session: Session, search: str) -> ColumnElement[bool]:
     """Search applications, which also finds a workshop by a former name or by a mechanic.
 
-    Few matches are best sorted, and many best found in page order. The planner cannot estimate
-    how many a prefix has, so they are counted up to a limit.
+    Few matches are best sorted, and many best found in page order.
     """
     matches = select(Application.workshop_id).where(build_search_filter(search))
-    match_count = session.scalars(
-        select(func.count()).select_from(matches.limit(MAX_SORTED_MATCHES).subquery())
-    ).one()
-    if match_count < MAX_SORTED_MATCHES:
+    if not has_many_matches(session, search):
         return Workshop.id == any_(func.array(matches.scalar_subquery()))
     own_matches = matches.where(Application.workshop_id == Workshop.id)
     return own_matches.limit(1).scalar_subquery().is_not(None)
+
+
+def has_many_matches(session: Session, search: str) -> bool:
+    """Count the matches up to a limit, since the planner cannot estimate those of a prefix.
+
+    The text index reads all matches despite the limit, so a sample detects a common word first.
+    """
+    is_match = build_search_filter(search)
+    sample = session.scalars(select(is_match).limit(SAMPLE_SIZE))
+    if sum(sample) >= MIN_COMMON_SAMPLE_MATCHES:
+        return True
+    excess_match = select(Application.id).where(is_match).offset(MAX_SORTED_MATCHES).limit(1)
+    return session.scalar(excess_match) is not None
 
 
 def list_member_cases(

@@ -94,10 +94,11 @@ def test_workshop_list_is_filtered(reviewer_client, create_workshop, params):
 
 
 @pytest.mark.usefixtures("workshop_client")
+@pytest.mark.parametrize("threshold_name", ["MAX_SORTED_MATCHES", "MIN_COMMON_SAMPLE_MATCHES"])
 def test_workshop_search_with_many_matches_lists_them_all(
-    reviewer_client, create_workshop, monkeypatch
+    reviewer_client, create_workshop, monkeypatch, threshold_name
 ):
-    monkeypatch.setattr(workshop_cases, "MAX_SORTED_MATCHES", 1)
+    monkeypatch.setattr(workshop_cases, threshold_name, 1)
     expected_ids = {create_workshop(workshop_name="Reifen Kowalski").workshop_id for _ in range(2)}
 
     page = read_json(reviewer_client.get("/workshop-cases", params={"search": "reifen"}))
