@@ -1,8 +1,10 @@
 """Claims due notifications in batches, so that providers are called outside any transaction."""
 
+from collections import defaultdict
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import InstrumentedAttribute
@@ -69,14 +71,21 @@ def record_results(
     }
     # The rows are read again because some may have been deleted during the provider calls.
     statement = (
-        select(Notification, channel.attempt_count_column)
+        select(Notification.id, channel.attempt_count_column)
         .where(Notification.id.in_(is_finished_by_id))
         .order_by(Notification.id)
         .with_for_update()
     )
     now = runtime.providers.clock.get_current_time()
     with runtime.database.create_session.begin() as session:
-        for notification, attempt_count in session.execute(statement):
-            is_finished = is_finished_by_id[notification.id]
+        ids_by_due_at: dict[datetime | None, list[UUID]] = defaultdict(list)
+        for notification_id, attempt_count in session.execute(statement):
+            is_finished = is_finished_by_id[notification_id]
             due_at = None if is_finished else now + compute_retry_delay(attempt_count)
-            setattr(notification, channel.due_column.key, due_at)
+            ids_by_due_at[due_at].append(notification_id)
+        for due_at, notification_ids in ids_by_due_at.items():
+            session.execute(
+                update(Notification)
+                .where(Notification.id.in_(notification_ids))
+                .values({channel.due_column: due_at})
+            )
