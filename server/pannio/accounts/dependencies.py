@@ -1,13 +1,14 @@
 """Authentication and role checks, declared in a route's signature."""
 
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from pannio.accounts.logins import authenticate_token
+from pannio.accounts.logins import authenticate_token, decode_login_id
 from pannio.accounts.models import Login, Role, User
-from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession
+from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession, get_runtime
 from pannio.core.errors import ForbiddenError
 
 BearerHeader = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
@@ -57,9 +58,17 @@ async def get_detached_user(login: DetachedLogin) -> User:
     return login.user
 
 
+async def get_claimed_login_id(bearer: BearerHeader, request: Request) -> UUID:
+    runtime = await get_runtime(request)
+    return decode_login_id(runtime.settings, bearer.credentials)
+
+
 CurrentUser = Annotated[User, Depends(get_current_user)]
 CurrentDriver = Annotated[User, Depends(get_current_driver)]
 CurrentWorkshopUser = Annotated[User, Depends(get_current_workshop_user)]
 CurrentReviewer = Annotated[User, Depends(get_current_reviewer)]
 # For routes that use `Database.run_transaction`. They must not also take a `DatabaseSession`.
 DetachedUser = Annotated[User, Depends(get_detached_user)]
+# Only the token's signature is verified. The route must check `IS_VALID_LOGIN` in its own
+# transaction, which leaves the request one thread switch.
+ClaimedLoginId = Annotated[UUID, Depends(get_claimed_login_id)]

@@ -1,17 +1,11 @@
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy.orm import Session
-
-from pannio.booking.errors import VehicleRequiredError
 from pannio.booking.schemas import CreateJobRequest
 from pannio.core.distance import Located, Position
 from pannio.core.errors import ValidationFailedError
 from pannio.jobs.models import EmergencyCategory, JobType
 from pannio.offers.service import MAX_SLOT_LEAD_TIME
 from pannio.postcodes.queries import resolve_postcode
-from pannio.vehicles.models import Vehicle
-from pannio.vehicles.queries import find_default_vehicle, get_owned_vehicle
 from pannio.workshops.models import ServiceCategory
 
 
@@ -60,12 +54,3 @@ def resolve_position(request: CreateJobRequest) -> Located:
     raise ValidationFailedError(
         "either lat and lng or postcode is required", fields={"postcode": "required"}
     )
-
-
-def get_requested_vehicle(session: Session, driver_id: UUID, request: CreateJobRequest) -> Vehicle:
-    if request.vehicle_id is not None:
-        return get_owned_vehicle(session, request.vehicle_id, driver_id)
-    vehicle = find_default_vehicle(session, driver_id)
-    if vehicle is None:
-        raise VehicleRequiredError(f"driver_id={driver_id} has no vehicle")
-    return vehicle

@@ -1,13 +1,16 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy.orm import Session
 
 from pannio.accounts.dependencies import (
+    ClaimedLoginId,
     CurrentDriver,
     CurrentWorkshopUser,
     DetachedUser,
     require_role,
 )
+from pannio.accounts.logins import authenticate_and_lock_user
 from pannio.accounts.models import Role
 from pannio.booking import acceptance, cancellation, fulfilment, offering, requests
 from pannio.booking.schemas import (
@@ -32,16 +35,18 @@ router = APIRouter(tags=["booking"])
 
 
 @router.post("/jobs", status_code=201)
-def create_job(
+async def create_job(
     body: CreateJobRequest,
-    driver: CurrentDriver,
+    login_id: ClaimedLoginId,
     _payment_service: RequiredPaymentService,
-    session: DatabaseSession,
-    now: CurrentTime,
+    runtime: AppRuntime,
 ) -> JobReference:
-    job = requests.create_request(session, driver, body, now)
-    session.commit()
-    return JobReference.model_validate(job)
+    def authenticate_and_create_job(session: Session) -> JobReference:
+        now = runtime.providers.clock.get_current_time()
+        driver = require_role(authenticate_and_lock_user(session, login_id, now), Role.DRIVER)
+        return requests.create_request(session, driver, body, now)
+
+    return await runtime.database.run_transaction(authenticate_and_create_job)
 
 
 @router.patch("/jobs/{job_id}")
@@ -73,7 +78,7 @@ def repeat_job(
 ) -> JobReference:
     job = requests.repeat_request(session, driver, job_id, body.idempotency_key, now)
     session.commit()
-    return JobReference.model_validate(job)
+    return job
 
 
 @router.post("/jobs/{job_id}/cancel")

@@ -38,7 +38,7 @@ def redispatch_requests(runtime: Runtime) -> None:
     def redispatch_request(session: Session, job: Job, now: datetime) -> None:
         job.redispatch_at = None
         if not has_timed_out(job, now):
-            dispatch_request(session, job, now)
+            dispatch_request(session, job.id, job.type, now)
 
     process_due_rows(runtime, Job, Job.redispatch_at, redispatch_request)
 

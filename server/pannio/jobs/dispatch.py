@@ -7,9 +7,15 @@ from sqlalchemy import CTE, Select, bindparam, func, or_, select, true, update
 from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.orm import Session
 
-from pannio.core.distance import SqlPosition, build_bounding_box_filter, build_distance_km
-from pannio.jobs.models import Job, JobRecipient, JobType
-from pannio.notifications.service import notify_about_jobs
+from pannio.core.distance import build_bounding_box_filter, build_distance_km
+from pannio.core.events import NotificationEvent, publish_event
+from pannio.jobs.models import JOB_POSITION, Job, JobRecipient, JobType
+from pannio.notifications.models import Notification
+from pannio.notifications.service import (
+    build_notification_insert,
+    build_shared_parameters,
+    notify_about_jobs,
+)
 from pannio.workshops.models import WORKSHOP_POSITION, ServiceCategory, Workshop, WorkshopMember
 from pannio.workshops.visibility import (
     build_approved_filter,
@@ -21,7 +27,6 @@ from pannio.workshops.visibility import (
 # second dispatch after this delay closes that gap without a lock on the request's path.
 REDISPATCH_DELAY = timedelta(seconds=3)
 
-JOB_POSITION = SqlPosition(Job.lat, Job.lng)
 IS_WITHIN_REACH = build_distance_km(JOB_POSITION, WORKSHOP_POSITION) <= func.least(
     Job.radius_km, Workshop.radius_km
 )
@@ -54,15 +59,16 @@ def build_recipient_upsert(matches: Select[UUID, UUID, bool]) -> CTE:
 
 NEW_RECIPIENTS = build_recipient_upsert(
     SELECT_MATCHES.where(
-        Job.id == bindparam("id"),
+        Job.id == bindparam("request_id"),
         build_bounding_box_filter(WORKSHOP_POSITION, JOB_POSITION, Job.radius_km),
     )
 )
-DISPATCH_REQUEST = (
-    select(WorkshopMember.user_id)
+SELECT_NEW_MECHANICS = (
+    select(WorkshopMember.user_id, NEW_RECIPIENTS.c.job_id)
     .join(NEW_RECIPIENTS, NEW_RECIPIENTS.c.workshop_id == WorkshopMember.workshop_id)
     .where(build_approved_filter(WorkshopMember, bindparam("now")))
 )
+DISPATCH_REQUEST = build_notification_insert(SELECT_NEW_MECHANICS).returning(Notification.user_id)
 
 NEW_REQUESTS = build_recipient_upsert(
     SELECT_MATCHES.where(
@@ -78,10 +84,14 @@ DISPATCH_OPEN_REQUESTS = select(Job.id, Job.type).join(
 )
 
 
-def dispatch_request(session: Session, job: Job, now: datetime) -> None:
-    """Notify the workshops within reach that do not have `job` yet. The caller holds its lock."""
-    user_ids = session.scalars(DISPATCH_REQUEST, {"id": job.id, "now": now}).all()
-    notify_about_jobs(session, user_ids, f"{job.type}_requested", now, [job.id])
+def dispatch_request(session: Session, job_id: UUID, job_type: JobType, now: datetime) -> None:
+    """Notify the workshops within reach that do not have the job yet. The caller holds its lock."""
+    kind = f"{job_type}_requested"
+    parameters = {"request_id": job_id, "now": now, **build_shared_parameters(kind, now)}
+    # The statement reads the job's position and radius, which the caller may have changed.
+    session.flush()
+    user_ids = session.connection().scalars(DISPATCH_REQUEST, parameters).all()
+    publish_event(session, user_ids, NotificationEvent(kind=kind, job_id=job_id))
 
 
 def dispatch_open_requests(session: Session, workshop: Workshop, now: datetime) -> None:

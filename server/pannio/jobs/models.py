@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pannio.accounts.models import User
+from pannio.core.distance import SqlPosition
 from pannio.core.models import Base, Entity, build_deadline_index
 from pannio.media.models import Media
 from pannio.vehicles.models import Vehicle
@@ -154,6 +155,9 @@ class Job(Entity):
     attachments: Mapped[list["JobAttachment"]] = relationship(
         order_by="JobAttachment.sort_index", cascade="all, delete-orphan"
     )
+
+
+JOB_POSITION = SqlPosition(Job.lat, Job.lng)
 
 
 class JobRecipient(Base):

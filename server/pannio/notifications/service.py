@@ -2,7 +2,7 @@ from collections.abc import Collection, Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, bindparam, func, insert, select
+from sqlalchemy import ARRAY, Insert, Select, Uuid, bindparam, func, insert, select
 from sqlalchemy.orm import Session
 
 from pannio.core.events import NotificationEvent, publish_events
@@ -18,15 +18,30 @@ SHARED_COLUMNS = [
     Notification.push_due_at,
     Notification.email_due_at,
 ]
+
+
+def build_notification_insert(user_and_job_ids: Select[UUID, UUID]) -> Insert:
+    """Insert one row for each of `user_and_job_ids`. Execute it with `build_shared_parameters`."""
+    shared_values = [
+        bindparam(f"shared_{column.key}", None, type_=column.type) for column in SHARED_COLUMNS
+    ]
+    return insert(Notification).from_select(
+        [Notification.user_id, Notification.job_id, Notification.id, *SHARED_COLUMNS],
+        user_and_job_ids.add_columns(func.gen_random_uuid(), *shared_values),
+    )
+
+
+def build_shared_parameters(kind: str, now: datetime, **column_values: object) -> dict[str, object]:
+    values = {"kind": kind, "params": {}, "created_at": now, "push_due_at": now, **column_values}
+    return {f"shared_{name}": value for name, value in values.items()}
+
+
 # One row for each pair of user and job. Arrays keep the statement the same for any number of them.
-INSERT_NOTIFICATIONS = insert(Notification).from_select(
-    [Notification.id, Notification.user_id, Notification.job_id, *SHARED_COLUMNS],
+INSERT_NOTIFICATIONS = build_notification_insert(
     select(
-        func.gen_random_uuid(),
         func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
         func.unnest(bindparam("job_ids", type_=ARRAY(Uuid))).column_valued(),
-        *(bindparam(f"shared_{column.key}", None, type_=column.type) for column in SHARED_COLUMNS),
-    ),
+    )
 )
 
 
@@ -74,8 +89,7 @@ def notify_about_jobs(
     """Like `notify` for each of `job_ids`, in two statements."""
     if not user_ids or not job_ids:
         return
-    values = {"kind": kind, "params": {}, "created_at": now, "push_due_at": now, **column_values}
-    parameters = {f"shared_{name}": value for name, value in values.items()}
+    parameters = build_shared_parameters(kind, now, **column_values)
     session.connection().execute(
         INSERT_NOTIFICATIONS, {"user_ids": list(user_ids), "job_ids": list(job_ids), **parameters}
     )

@@ -1,15 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from pannio.accounts.queries import lock_user
 from pannio.core.errors import NotFoundError
 from pannio.vehicles.models import Vehicle
-
-SELECT_DEFAULT_VEHICLE = select(Vehicle).where(
-    Vehicle.owner_id == bindparam("owner_id"), Vehicle.is_default
-)
 
 
 def list_owned_vehicles(session: Session, owner_id: UUID) -> list[Vehicle]:
@@ -46,7 +42,3 @@ def try_lock_vehicle_key(session: Session, vehicle_id: UUID) -> bool:
         .with_for_update(read=True, key_share=True, skip_locked=True)
     )
     return session.scalar(statement) is not None
-
-
-def find_default_vehicle(session: Session, owner_id: UUID) -> Vehicle | None:
-    return session.scalar(SELECT_DEFAULT_VEHICLE, {"owner_id": owner_id})

@@ -1,14 +1,49 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import event
 
+from tests.support.client import read_json
 from tests.support.clock import START_TIME
 from tests.support.jobs import SERVICE_FIELDS, create_job, get_job, request_job
 from tests.support.media import upload_photo
+from tests.support.vehicles import create_vehicle
 
 
 def test_emergency_uses_default_vehicle(driver_client, job_id):
     assert get_job(driver_client, job_id)["vehicle"]["plate"] == "B KM 2041"
+
+
+def test_request_uses_the_named_vehicle(driver_client):
+    vehicle = read_json(create_vehicle(driver_client))
+
+    job_id = create_job(driver_client, vehicleId=vehicle["id"])
+
+    assert get_job(driver_client, job_id)["vehicle"]["plate"] == vehicle["plate"]
+
+
+def test_request_attaches_its_photos(driver_client):
+    photo_id = upload_photo(driver_client)["id"]
+
+    job_id = create_job(driver_client, mediaIds=[photo_id])
+
+    assert [media["id"] for media in get_job(driver_client, job_id)["media"]] == [photo_id]
+
+
+@pytest.mark.usefixtures("workshop_client")
+def test_emergency_takes_six_statements(runtime, driver_client):
+    calls = []
+    event.listen(runtime.database.engine, "before_cursor_execute", lambda *args: calls.append(args))
+
+    create_job(driver_client)
+
+    assert len(calls) == 6
+
+
+def test_request_is_refused_after_a_logout(driver_client):
+    driver_client.post("/auth/logout").raise_for_status()
+
+    assert request_job(driver_client).status_code == 401
 
 
 def test_request_needs_a_vehicle(create_driver):
