@@ -23,6 +23,8 @@ class Database:
             parse_database_url(database_url),
             pool_size=pool_size,
             pool_pre_ping=True,
+            # The last connection used is the likeliest to have the statement prepared.
+            pool_use_lifo=True,
             # Bound parameters hold positions and personal data, which must not reach the logs.
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},

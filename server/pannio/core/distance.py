@@ -3,7 +3,7 @@
 import math
 from typing import Any, NamedTuple, Protocol
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func, literal_column
 
 EARTH_RADIUS_KM = 6371.0088
 DEGREES_PER_KM = math.degrees(1 / EARTH_RADIUS_KM)
@@ -37,12 +37,18 @@ def compute_distance_km(origin: Located, destination: Located) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(min(haversine, 1)))
 
 
+def build_constant(value: float) -> ColumnElement[float]:
+    """Write `value` into the SQL text, so that no execution has to bind it."""
+    return literal_column(f"{value}::float8", Double)
+
+
 def build_distance_km(origin: SqlPosition, destination: SqlPosition) -> ColumnElement[float]:
     """Return `compute_distance_km` as a SQL expression."""
-    lat_term = func.power(func.sind((destination.lat - origin.lat) * 0.5), 2)
-    lng_term = func.power(func.sind((destination.lng - origin.lng) * 0.5), 2)
+    half, one, two = map(build_constant, [0.5, 1, 2])
+    lat_term = func.power(func.sind((destination.lat - origin.lat) * half), two)
+    lng_term = func.power(func.sind((destination.lng - origin.lng) * half), two)
     haversine = lat_term + func.cosd(origin.lat) * func.cosd(destination.lat) * lng_term
-    return 2 * EARTH_RADIUS_KM * func.asin(func.sqrt(func.least(haversine, 1)))
+    return build_constant(2 * EARTH_RADIUS_KM) * func.asin(func.sqrt(func.least(haversine, one)))
 
 
 def build_point(position: SqlPosition) -> ColumnElement[Any]:

@@ -2,8 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from pannio.accounts.dependencies import BearerHeader, CurrentWorkshopUser
-from pannio.accounts.logins import decode_login_id
+from pannio.accounts.dependencies import ClaimedLoginId, CurrentWorkshopUser
 from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession
 from pannio.core.events import PingEvent
 from pannio.jobs.dependencies import VisibleJob
@@ -23,11 +22,9 @@ def get_tracked_jobs(
 
 @router.post("/jobs/{job_id}/pings")
 async def record_ping(
-    job_id: UUID, body: PingRequest, bearer: BearerHeader, runtime: AppRuntime
+    job_id: UUID, body: PingRequest, login_id: ClaimedLoginId, runtime: AppRuntime
 ) -> PingEvent | None:
     """Return the stored ping, or null if it was ignored for not being the newest."""
-    # Authenticating inside the transaction leaves the most frequent request one thread switch.
-    login_id = decode_login_id(runtime.settings, bearer.credentials)
     now = runtime.providers.clock.get_current_time()
     return await runtime.database.run_transaction(service.record_ping, job_id, login_id, body, now)
 

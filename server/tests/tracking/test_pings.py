@@ -112,13 +112,13 @@ def test_only_newer_pings_are_broadcast(runtime, driver_client, workshop_client,
     assert [message["distanceKm"] for message in messages if message["type"] == "ping"] == [3, 2]
 
 
-def test_ping_takes_three_statements(runtime, workshop_client, job_id, send_ping):
+def test_ping_takes_two_statements(runtime, workshop_client, job_id, send_ping):
     calls = []
     event.listen(runtime.database.engine, "before_cursor_execute", lambda *args: calls.append(args))
 
     read_json(send_ping(workshop_client, job_id))
 
-    assert len(calls) == 3
+    assert len(calls) == 2
 
 
 def test_ping_is_refused_after_a_logout(workshop_client, job_id, send_ping):
