@@ -1,11 +1,13 @@
 """The open sockets of one API process. Only the event loop's thread uses this module."""
 
 import asyncio
+import time
 from collections.abc import Collection, Iterable, Iterator
 from contextlib import contextmanager
 from enum import IntEnum
 from uuid import UUID
 
+HEARTBEAT_INTERVAL_SECONDS = 25
 MAX_QUEUED_FRAMES = 256
 MAX_SOCKETS_PER_USER = 20
 
@@ -21,6 +23,9 @@ class Subscription:
         self.login_id = login_id
         self.frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAMES)
         self.close_code: asyncio.Future[CloseCode] = asyncio.Future()
+        # Values of `time.monotonic`. `send_due_at` is None unless a frame is being sent.
+        self.heartbeat_due_at = time.monotonic() + HEARTBEAT_INTERVAL_SECONDS
+        self.send_due_at: float | None = None
 
     def enqueue_frame(self, frame: str) -> None:
         try:
@@ -59,13 +64,13 @@ class SocketRegistry:
                 subscription.enqueue_frame(frame)
 
     def list_login_ids(self) -> set[UUID]:
-        return {subscription.login_id for subscription in self._iterate_subscriptions()}
+        return {subscription.login_id for subscription in self.iterate_subscriptions()}
 
     def close_sockets(self, login_ids: Collection[UUID], code: CloseCode) -> None:
-        for subscription in self._iterate_subscriptions():
+        for subscription in self.iterate_subscriptions():
             if subscription.login_id in login_ids:
                 subscription.request_close(code)
 
-    def _iterate_subscriptions(self) -> Iterator[Subscription]:
+    def iterate_subscriptions(self) -> Iterator[Subscription]:
         for subscriptions in self._subscriptions_by_user_id.values():
             yield from subscriptions

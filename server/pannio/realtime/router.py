@@ -13,6 +13,7 @@ from pannio.accounts.logins import authenticate_token
 from pannio.core.dependencies import AppRuntime
 from pannio.core.errors import UnauthenticatedError
 from pannio.core.runtime import Runtime
+from pannio.realtime.deadlines import run_deadline_checks
 from pannio.realtime.listener import run_listener
 from pannio.realtime.login_checks import run_login_checks
 from pannio.realtime.registry import SocketRegistry
@@ -32,6 +33,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     tasks = [
         asyncio.create_task(run_listener(runtime.settings.database_url, registry)),
         asyncio.create_task(run_login_checks(runtime, registry)),
+        asyncio.create_task(run_deadline_checks(registry)),
     ]
     try:
         yield

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, select
 
 from pannio.core.events import EVENT_CHANNEL, JobStatusEvent, publish_event
-from pannio.realtime import sockets
+from pannio.realtime import registry
 from tests.support.jobs import create_job, create_offer
 from tests.support.sockets import drain_events, publish_marker_event
 
@@ -76,7 +76,7 @@ def test_client_frames_are_ignored(runtime, driver_client):
 
 
 def test_idle_socket_receives_a_heartbeat(monkeypatch, driver_client):
-    monkeypatch.setattr(sockets, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr(registry, "HEARTBEAT_INTERVAL_SECONDS", 0)
 
     with driver_client.connect_socket() as socket:
         assert socket.receive_json() == {"type": "heartbeat"}

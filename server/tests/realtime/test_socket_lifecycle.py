@@ -1,4 +1,5 @@
 import asyncio
+import math
 from contextlib import ExitStack
 from uuid import UUID, uuid4
 
@@ -6,14 +7,14 @@ import pytest
 from fastapi import WebSocketDisconnect
 from sqlalchemy import text
 
-from pannio.realtime import sockets
+from pannio.realtime import deadlines, sockets
 from pannio.realtime.listener import APPLICATION_NAME
 from pannio.realtime.login_checks import close_sockets_of_ended_logins
 from pannio.realtime.registry import (
     MAX_QUEUED_FRAMES,
     MAX_SOCKETS_PER_USER,
     CloseCode,
-    Subscription,
+    SocketRegistry,
 )
 from tests.support.accounts import create_second_login
 from tests.support.sockets import drain_events, publish_marker_event, wait_for_close_code
@@ -119,18 +120,34 @@ class StalledWebSocket:
     async def send_text(self, _frame):
         await asyncio.Future()
 
+    async def close(self, _code):
+        await asyncio.Future()
+
     async def receive(self):
         await asyncio.Future()
 
 
 def test_socket_that_stops_reading_is_dropped(monkeypatch):
     monkeypatch.setattr(sockets, "SEND_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(deadlines, "DEADLINE_CHECK_INTERVAL_SECONDS", 0)
 
     async def count_unsent_frames():
-        subscription = Subscription(uuid4())
-        subscription.enqueue_frame("first")
-        subscription.enqueue_frame("second")
-        await sockets.serve_socket(StalledWebSocket(), subscription)
+        registry = SocketRegistry()
+        deadline_task = asyncio.create_task(deadlines.run_deadline_checks(registry))
+        with registry.open_subscription(uuid4(), uuid4()) as subscription:
+            subscription.enqueue_frame("first")
+            subscription.enqueue_frame("second")
+            await sockets.serve_socket(StalledWebSocket(), subscription)
+        deadline_task.cancel()
         return subscription.frames.qsize()
 
     assert asyncio.run(count_unsent_frames()) == 1
+
+
+def test_finished_send_does_not_time_out(runtime, anonymous_client, registry, driver_client):
+    with driver_client.connect_socket() as socket:
+        drain_events(runtime, driver_client, socket)
+
+        anonymous_client.portal.call(deadlines.check_deadlines, registry, math.inf)
+
+        assert socket.receive_json() == {"type": "heartbeat"}
