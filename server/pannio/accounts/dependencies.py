@@ -1,15 +1,17 @@
 """Authentication and role checks, declared in a route's signature."""
 
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from pannio.accounts.logins import authenticate_token, decode_login_id
-from pannio.accounts.models import Login, Role, User
+from pannio.accounts.models import Login, Role, User, UserStatus
 from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession, get_runtime
 from pannio.core.errors import ForbiddenError
+
+AnyUser = TypeVar("AnyUser", User, UserStatus)
 
 BearerHeader = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
@@ -23,7 +25,7 @@ def get_current_login(
 CurrentLogin = Annotated[Login, Depends(get_current_login)]
 
 
-def require_role(user: User, expected_role: Role) -> User:
+def require_role(user: AnyUser, expected_role: Role) -> AnyUser:
     if user.role is not expected_role:
         raise ForbiddenError(f"user_id={user.id} has role={user.role}, expected {expected_role}")
     return user

@@ -1,29 +1,31 @@
 from datetime import datetime, timedelta
 from functools import cache
-from typing import TypeVar
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, Select, and_, bindparam, delete, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, select
 from sqlalchemy.orm import Session
 
-from pannio.accounts.models import Login, Role, User
+from pannio.accounts.models import Login, Role, User, UserStatus
 from pannio.accounts.queries import lock_user
 from pannio.core.errors import UnauthenticatedError
 from pannio.core.events import publish_login_revocation
 from pannio.core.row_locks import build_lock_statement
 from pannio.core.settings import Settings
 
-Row = TypeVar("Row", Login, User)
-
 TOKEN_ALGORITHM = "HS256"
+INVALID_LOGIN_MESSAGE = "bearer token is revoked or expired"
 # A breakdown app is opened rarely, and must not ask for a sign-in at the roadside.
 LOGIN_TTL = timedelta(days=365)
 REVIEWER_LOGIN_TTL = timedelta(hours=12)
 
 IS_VALID_LOGIN = and_(Login.id == bindparam("login_id"), Login.expires_at > bindparam("now"))
 SELECT_LOGIN = select(Login).where(IS_VALID_LOGIN)
-LOCK_LOGIN_USER = build_lock_statement(User, IS_VALID_LOGIN).join(Login)
+LOCK_LOGIN_USER = (
+    build_lock_statement(User, IS_VALID_LOGIN)
+    .join(Login)
+    .with_only_columns(User.id, User.role, User.deletion_requested_at)
+)
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -58,19 +60,18 @@ def authenticate_token(session: Session, settings: Settings, token: str, now: da
 
 
 def get_valid_login(session: Session, login_id: UUID, now: datetime) -> Login:
-    return fetch_by_login(session, SELECT_LOGIN, login_id, now)
+    login = session.scalar(SELECT_LOGIN, {"login_id": login_id, "now": now})
+    if login is None:
+        raise UnauthenticatedError(INVALID_LOGIN_MESSAGE)
+    return login
 
 
-def authenticate_and_lock_user(session: Session, login_id: UUID, now: datetime) -> User:
+def authenticate_and_lock_user(session: Session, login_id: UUID, now: datetime) -> UserStatus:
     """Like `get_valid_login` and `lock_user`, in one statement."""
-    return fetch_by_login(session, LOCK_LOGIN_USER, login_id, now)
-
-
-def fetch_by_login(session: Session, statement: Select[Row], login_id: UUID, now: datetime) -> Row:
-    row = session.scalar(statement, {"login_id": login_id, "now": now})
+    row = session.connection().execute(LOCK_LOGIN_USER, {"login_id": login_id, "now": now}).first()
     if row is None:
-        raise UnauthenticatedError("bearer token is revoked or expired")
-    return row
+        raise UnauthenticatedError(INVALID_LOGIN_MESSAGE)
+    return UserStatus(*row)
 
 
 def lock_signed_in_user(session: Session, login: Login) -> User:

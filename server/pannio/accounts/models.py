@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -29,6 +30,14 @@ class User(Entity):
     created_at: Mapped[datetime]
     # From this time on, the user can start nothing new.
     deletion_requested_at: Mapped[datetime | None]
+
+
+class UserStatus(NamedTuple):
+    """What authorises a `User` to start something, without the cost of an ORM object."""
+
+    id: UUID
+    role: Role
+    deletion_requested_at: datetime | None
 
 
 class Login(Entity):

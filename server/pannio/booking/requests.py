@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, or_
 from sqlalchemy.orm import Session
 
-from pannio.accounts.models import User
+from pannio.accounts.models import User, UserStatus
 from pannio.accounts.queries import lock_user
 from pannio.booking.cancellation import cancel_job, expire_request
 from pannio.booking.errors import DeletionPendingError
@@ -50,7 +50,7 @@ LOCK_EXISTING_JOB_IDS = build_lock_statement(
 
 
 def create_request(
-    session: Session, driver: User, request: CreateJobRequest, now: datetime
+    session: Session, driver: User | UserStatus, request: CreateJobRequest, now: datetime
 ) -> JobReference:
     """Create and dispatch a job, unless `request` is a retry or a second emergency.
 
@@ -71,7 +71,9 @@ def find_existing_job(
     session: Session, driver_id: UUID, idempotency_key: str, job_type: JobType, now: datetime
 ) -> Job | None:
     parameters = {"driver_id": driver_id, "idempotency_key": idempotency_key, "job_type": job_type}
-    job_ids = session.scalars(LOCK_EXISTING_JOB_IDS, parameters)
+    # The caller may have cancelled the ongoing emergency.
+    session.flush()
+    job_ids = session.connection().scalars(LOCK_EXISTING_JOB_IDS, parameters)
     jobs = [lock_job(session, job_id) for job_id in job_ids]
     for job in jobs:
         if job.idempotency_key == idempotency_key:
