@@ -61,6 +61,11 @@ export async function pressSheetButton(name) {
   await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
+export async function pressAndConfirm(name) {
+  await pressButton(name);
+  await pressSheetButton(name);
+}
+
 export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

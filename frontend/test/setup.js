@@ -22,4 +22,9 @@ jest.mock(
 // React Query's default timer would deliver updates after the `act` scope that caused them.
 notifyManager.setScheduler(queueMicrotask);
 
+// No test depends on the machine's speed, and no timer fires outside an `act` scope.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
 beforeEach(() => AsyncStorage.clear());
+
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+afterEach(() => consoleSpies.forEach((spy) => expect(spy).not.toHaveBeenCalled()));

@@ -43,8 +43,6 @@ async function renderMap(props) {
   mockAnimateToRegion.mockClear();
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('fits the region around every position', async () => {
   await renderMap({ fitTo: [BERLIN, POTSDAM] });
 
@@ -101,7 +99,6 @@ test('reports the visible region once the camera has moved', async () => {
 });
 
 test('stops tracking the view of a marker after its first paint', async () => {
-  jest.useFakeTimers();
   await renderMap({ markers: [{ id: 'workshop', ...BERLIN }] });
 
   await act(() => jest.runOnlyPendingTimers());
@@ -111,7 +108,6 @@ test('stops tracking the view of a marker after its first paint', async () => {
 
 describe('an animated marker that moves during an animation', () => {
   beforeEach(async () => {
-    jest.useFakeTimers();
     await renderMap({ markers: [{ id: 'mechanic', isAnimated: true, ...BERLIN }] });
     await act(() => jest.advanceTimersByTime(1_000));
     await screen.rerender(

@@ -13,8 +13,6 @@ jest.mock('expo-location', () => ({
 const NATIVE_LOCATION = { coords: { latitude: 52.52, longitude: 13.405, accuracy: 12 } };
 const POSITION = { lat: 52.52, lng: 13.405, accuracyMetres: 12 };
 
-afterEach(() => jest.useRealTimers());
-
 test('reports a permission that is denied for good', async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 
@@ -48,7 +46,6 @@ test('measures the position when none is cached', async () => {
 });
 
 test('rejects when the measurement takes 5 s', async () => {
-  jest.useFakeTimers();
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 

@@ -32,13 +32,11 @@ beforeEach(() => {
   useLoginStore.setState({ user: { id: USER_ID } });
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('restores a saved query a year later', async () => {
   await loadQuery('vehicles', []);
   await saveCache();
 
-  jest.useFakeTimers({ now: Date.now() + YEAR_MS });
+  jest.setSystemTime(Date.now() + YEAR_MS);
 
   expect(await restoreQueryNames()).toEqual(['vehicles']);
 });

@@ -18,7 +18,6 @@ function measureReconnectDelayMs() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   installTestAdapters({ openSocket });
   connection = openRealtimeConnection({ token: 'test-token', ...handlers });
 });

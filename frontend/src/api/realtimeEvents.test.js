@@ -16,7 +16,6 @@ function observeJob(queryFn, initialData) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   handleEvent = createEventHandler(queryClient);
 });

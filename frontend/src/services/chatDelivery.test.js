@@ -17,7 +17,6 @@ function listSentBodies() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   installTestAdapters();
   useChatQueueStore.setState(useChatQueueStore.getInitialState());
   stopDelivery = startChatDelivery(jest.fn());

@@ -35,9 +35,6 @@ function stallUploads() {
   mockApi.onPost('/media').reply(() => new Promise(() => {}));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('attaches an uploaded photo', async () => {
   mockApi.onPost('/media').reply(201, buildMedia());
 

@@ -21,8 +21,6 @@ beforeEach(() => {
   mockApi.onPost(VERIFY_PATH).reply(200, buildLogin());
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('sends the typed code with the details of the sign-up', async () => {
   const details = { name: 'Lena Krüger', role: 'driver' };
   await renderEmailCode({ ...details, isRequested: true });
@@ -68,7 +66,6 @@ test.each([
   [28, 0],
   [31, 1],
 ])('after %i seconds shows %i buttons for a new code', async (elapsedSeconds, expectedCount) => {
-  jest.useFakeTimers();
   await renderEmailCode({ isRequested: true });
 
   await act(() => jest.advanceTimersByTime(elapsedSeconds * 1_000));

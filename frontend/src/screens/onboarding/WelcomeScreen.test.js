@@ -97,9 +97,10 @@ test.each([
 ])('deletes the token of a sign-out once the server answers %i', async (status, body) => {
   mockApi.onPost('/auth/logout').reply(status, body);
 
-  await renderWelcome({ storedToken: 'old-token' });
+  const { queryClient } = await renderWelcome({ storedToken: 'old-token' });
 
-  await waitFor(async () => expect(await adapters.tokenStorage.readToken()).toBeNull());
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(await adapters.tokenStorage.readToken()).toBeNull();
   expect(mockApi.history.post[0].headers.Authorization).toBe('Bearer old-token');
 });
 

@@ -3,13 +3,11 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { buildBookedJob, buildJob, buildTimestamp } from '../../../../test/builders/jobs';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
-import { pressButton, pressSheetButton, renderScreen } from '../../../../test/renderScreen';
+import { pressAndConfirm, pressButton, renderScreen } from '../../../../test/renderScreen';
 import { queryKeys } from '../../../hooks/queryKeys';
 import JobScreen from './JobScreen';
 
 jest.mock('expo-haptics');
-
-afterEach(() => jest.useRealTimers());
 
 function mockJob(job) {
   mockApi.onGet('/jobs/job-1').reply(200, job);
@@ -29,11 +27,6 @@ function buildStartedJob(status, overrides) {
 
 function receiveJob(queryClient, job) {
   return act(() => queryClient.setQueryData(queryKeys.job('job-1'), job));
-}
-
-async function pressAndConfirm(name) {
-  await pressButton(name);
-  await pressSheetButton(name);
 }
 
 test('opens live tracking when the mechanic sets off', async () => {
@@ -86,7 +79,6 @@ test('cancels a booking after the confirmation', async () => {
 });
 
 test('offers "Cancel and ask again" once the promised arrival has passed', async () => {
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   await renderJob(buildBookedJob({ allowedActions: ['cancel'] }));
   mockJob(buildBookedJob({ allowedActions: ['cancel', 'repeat'] }));
 

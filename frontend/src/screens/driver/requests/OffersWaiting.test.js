@@ -59,8 +59,6 @@ function listOfferedAmounts() {
   return screen.getAllByText(/^Accept /).map((text) => text.props.children.replace('Accept ', ''));
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('shows how many workshops were notified', async () => {
   await renderOffersWaiting({ notifiedWorkshopCount: 7 });
 
@@ -168,7 +166,6 @@ test('cancels only after confirmation', async () => {
 });
 
 test('refetches the job when it expires', async () => {
-  jest.useFakeTimers();
   const { onRefresh } = await renderOffersWaiting({ expiresAt: buildTimestamp(1) });
 
   await act(() => jest.advanceTimersByTime(60_000));

@@ -42,8 +42,6 @@ function typeText(text) {
 }
 
 beforeEach(() => {
-  // The list renders further rows from a timer, which would fire outside `act`.
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   useChatQueueStore.setState(useChatQueueStore.getInitialState());
   focusManager.setFocused(true);
 });

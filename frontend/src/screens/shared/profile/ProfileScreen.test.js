@@ -5,8 +5,8 @@ import { chooseFromLibrary } from '../../../../test/mediaPicker';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
 import {
   fillField,
+  pressAndConfirm,
   pressButton,
-  pressSheetButton,
   renderScreen,
 } from '../../../../test/renderScreen';
 import { useCurrentUser, useLoginStore } from '../../../stores/loginStore';
@@ -28,12 +28,6 @@ async function saveField(rowName, label, text) {
   await pressButton(rowName);
   await fillField(label, text);
   await pressButton('Save');
-}
-
-/** Presses the button `name`, and then the one of the same name in its confirmation sheet. */
-async function pressAndConfirm(name) {
-  await pressButton(name);
-  await pressSheetButton(name);
 }
 
 test('shows the new name after saving it', async () => {
