@@ -28,6 +28,23 @@ test('paying for one of two offers books the job and expires the other', async (
   });
 });
 
+test('the focus follows the card fields as they are completed', async ({
+  createAccount,
+  openApp,
+}) => {
+  const driver = await createAccount('driver');
+  const workshop = await createAccount('workshop');
+  const { jobId } = await sendOffer(workshop, await createEmergency(driver));
+  const page = await openApp(driver, startFromPush({ jobId }));
+  await pressButton(page, 'Accept €100.00');
+
+  await page.getByLabel('Card number').pressSequentially('4242424242424242');
+  await expect(page.getByLabel('Expiry')).toBeFocused();
+  await page.keyboard.type('0849');
+
+  await expect(page.getByLabel('Security code')).toBeFocused();
+});
+
 test('a declined card shows the reason and leaves the offer open', async ({
   createAccount,
   openApp,

@@ -10,7 +10,7 @@ import CardFields from './CardFields';
 import PaymentErrorNotice from './PaymentErrorNotice';
 import PaymentHeader from './PaymentHeader';
 
-export default function PaymentForm({ offer, control, error, isBusy, onSubmit }) {
+export default function PaymentForm({ offer, form, error, isBusy, onSubmit }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
@@ -43,7 +43,7 @@ export default function PaymentForm({ offer, control, error, isBusy, onSubmit })
   return (
     <Screen header={<PaymentHeader offer={offer} />} footer={footer} scrollRef={scrollRef}>
       <OfferSummary offer={offer} />
-      <CardFields control={control} isReadOnly={isBusy} />
+      <CardFields form={form} isReadOnly={isBusy} />
       {error && (
         <View onLayout={scrollToError}>
           <PaymentErrorNotice error={error} />

@@ -43,7 +43,7 @@ export default function PaymentHoldScreen({ navigation, route }) {
   return (
     <PaymentForm
       offer={offer}
-      control={form.control}
+      form={form}
       error={isBooked ? null : mutation.error}
       isBusy={mutation.isPending || isBooked}
       onSubmit={form.handleSubmit(() => mutation.mutate(offer))}

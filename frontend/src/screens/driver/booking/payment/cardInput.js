@@ -34,6 +34,13 @@ export function parseCardNumber(text) {
   return isValid ? { value: digits } : { error: 'invalid_card_number' };
 }
 
+/** A shorter prefix of a card number can have a valid checksum too. */
+export function isCompleteCardNumber(text) {
+  const digits = extractDigits(text);
+  const expectedLength = AMERICAN_EXPRESS_GROUPS.test(digits) ? 15 : 16;
+  return digits.length === expectedLength && hasValidLuhnChecksum(digits);
+}
+
 /** Turns "829", "8.29" and "08/2029" into "08/29". It adds no slash that backspace would restore. */
 export function formatExpiry(text) {
   const match = text.trimStart().replace(YEAR_FIRST_EXPIRY, '$2/$1').match(EXPIRY_PARTS);

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import {
   formatCardNumber,
   formatExpiry,
+  isCompleteCardNumber,
   parseCardNumber,
   parseExpiry,
   parseSecurityCode,
@@ -39,6 +40,15 @@ test.each([
 
 test.each(['4242 4242 4242 4241', '4242'])('rejects the card number "%s"', (text) => {
   expect(parseCardNumber(text)).toEqual({ error: 'invalid_card_number' });
+});
+
+test.each([
+  ['4242 4242 4242 4242', true],
+  ['3782 822463 10005', true],
+  ['4242 4242 4242 42', false],
+  ['4242 4242 4242 4241', false],
+])('the card number "%s" is complete: %s', (text, expectedResult) => {
+  expect(isCompleteCardNumber(text)).toBe(expectedResult);
 });
 
 test.each([...EXPIRY_CASES, ['2029-08', '08/29']])(
