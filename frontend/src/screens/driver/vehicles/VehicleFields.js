@@ -13,6 +13,7 @@ export default function VehicleFields({ form, canBecomeDefault }) {
       control: form.control,
       name,
       label: t(`vehicles.fields.${name}`),
+      placeholder: t(`vehicles.examples.${name}`),
       autoCorrect: false,
       enterKeyHint: nextName ? 'next' : 'done',
       onSubmitEditing: nextName && (() => form.setFocus(nextName)),
