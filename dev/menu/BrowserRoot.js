@@ -13,6 +13,8 @@ const PHONE_HEIGHT_PX = 844;
 // Modals attach to the body, so the body is the phone and the menu lives outside it. The transform
 // makes the body the containing block of their fixed positions.
 const PAGE_CSS = `
+  /* A phone's multiline input grows with its text. */
+  textarea { field-sizing: content; }
   #dev-menu:not(:empty) { position: fixed; inset: 0; z-index: 10000; display: flex; }
   @media (min-width: ${MIN_WIDE_WINDOW_PX}px) {
     html { display: flex; padding-right: ${MENU_WIDTH_PX}px; overflow: hidden; background: ${colors.track}; }

@@ -27,7 +27,7 @@ test('dragging the handle down collapses the sheet below a map', async ({
   const summary = getVisibleText(page, 'No workshop is available nearby');
   await expect(summary).toBeVisible();
 
-  await dragVertically(page.getByRole('button', { name: 'Details' }), 80);
+  await dragVertically(page.getByRole('button', { name: 'Show or hide details' }), 80);
 
   await expect(summary).toBeHidden();
 });

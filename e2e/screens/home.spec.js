@@ -8,6 +8,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { createJobWithStatus } from '../support/jobs';
 import { createNearbyWorkshops } from '../support/nearbyWorkshops';
+import { offsetPosition } from '../support/positions';
 
 test('home with a map', async ({ createAccount, openApp, captureScreen, origin, t }) => {
   const driver = await createAccount('driver');
@@ -42,6 +43,19 @@ test('home with a map', async ({ createAccount, openApp, captureScreen, origin, 
   await pressButton(page, t('home.breakdownHelp'));
   await expect(getVisibleText(page, t('home.breakdownSending'))).toBeVisible();
   await captureScreen(page, 'home-active-job-busy');
+});
+
+test('home with overlapping pins', async ({ createAccount, openApp, captureScreen, origin, t }) => {
+  const [workshop] = await createNearbyWorkshops(createAccount, origin);
+  await createAccount('workshop', { workshopName: 'Autoglas Winter', ...workshop.position });
+  await createAccount('workshop', offsetPosition(origin, 0.2, 0.4));
+  const page = await openApp(await createAccount('driver'));
+  await pressButton(page, t('home.clusterCount', { count: 2 }));
+  await captureScreen(page, 'home-cluster-sheet');
+  await pressButton(page, t('common.close'));
+
+  await pressButton(page, t('common.toggleDetails'));
+  await captureScreen(page, 'home-collapsed');
 });
 
 test('home without location or vehicle', async ({ createAccount, openApp, captureScreen, t }) => {

@@ -6,10 +6,14 @@ import { formatKilometres } from '../utils/numberFormat';
 import { joinDetails } from '../utils/text';
 import { formatRatingSummary } from '../utils/workshopLabels';
 import { AppText, Avatar, Icon, IconTile, Row, Touchable } from './ui';
+import { useWrappingStyle } from './ui/fontScale';
+
+const MIN_IDENTITY_WIDTH = 176;
 
 /** A workshop's avatar, name, rating and distance. `right` sits outside the pressable area. */
 export default function WorkshopIdentity({ workshop, distanceKm = null, right, style, onPress }) {
   const { t } = useTranslation();
+  const wrappingStyle = useWrappingStyle(MIN_IDENTITY_WIDTH);
   const Container = onPress ? Touchable : View;
   const isRated = workshop.ratingCount > 0;
   const rating = isRated ? formatRatingSummary(workshop) : t('jobs.newWorkshop');
@@ -25,7 +29,7 @@ export default function WorkshopIdentity({ workshop, distanceKm = null, right, s
 
   return (
     <Row wrap gap="sm" style={style}>
-      <Container style={styles.identity} onPress={onPress}>
+      <Container style={[wrappingStyle, styles.identity]} onPress={onPress}>
         <Avatar name={workshop.name} />
         <View style={styles.shrink}>
           <Row gap="xs">
@@ -48,14 +52,6 @@ export default function WorkshopIdentity({ workshop, distanceKm = null, right, s
 }
 
 const styles = StyleSheet.create({
-  identity: {
-    flexGrow: 1,
-    // With `flexShrink`, Yoga would discard the basis and never wrap `right`.
-    flexBasis: 200,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   shrink: { flexShrink: 1, minWidth: 0 },
 });

@@ -5,6 +5,7 @@ export const colors = {
   tint: '#EAEEFF',
   tintBorder: '#CBD7FB',
   background: '#F3F3F6',
+  transparentBackground: '#F3F3F600',
   surface: '#FFFFFF',
   surfaceMuted: '#F7F8FC',
   divider: '#E2E6EF',

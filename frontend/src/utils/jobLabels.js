@@ -12,13 +12,13 @@ export const EMERGENCY_CATEGORIES = [
 
 const CATEGORY_ICONS = {
   battery: 'battery-charging',
-  flat_tyre: 'disc',
+  flat_tyre: 'aperture',
   wont_start: 'flash-off',
   out_of_fuel: 'speedometer',
   locked_out: 'key',
   oil_change: 'water',
-  brakes: 'stop-circle',
-  tyres: 'disc',
+  brakes: 'disc',
+  tyres: 'aperture',
   inspection: 'clipboard',
   other: 'construct',
 };

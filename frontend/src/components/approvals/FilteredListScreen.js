@@ -49,7 +49,7 @@ export default function FilteredListScreen({
       title={t('reviewer.noMatchesTitle')}
       message={t('reviewer.noMatchesMessage')}
     >
-      <Button variant="secondary" label={t('reviewer.showAll')} onPress={clearFilters} />
+      <Button label={t('reviewer.showAll')} onPress={clearFilters} />
     </EmptyState>
   );
 

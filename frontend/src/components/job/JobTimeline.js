@@ -2,7 +2,7 @@ import { useTranslation } from '../../i18n';
 import { countDaysUntil, formatShortDate, formatTime } from '../../utils/dateFormat';
 import { Card, Timeline } from '../ui';
 
-const FINAL_STATUSES = ['completed', 'cancelled', 'expired'];
+const FINAL_STEP_STATES = { completed: 'done', cancelled: 'aborted', expired: 'aborted' };
 const EXPECTED_STATUSES = {
   emergency: ['booked', 'en_route', 'in_progress', 'completed_pending'],
   service: ['booked', 'in_progress', 'completed_pending'],
@@ -33,7 +33,7 @@ export default function JobTimeline({ job }) {
   const reachedSteps = job.timeline.map((entry, index) => ({
     label: getStepLabel(entry.status),
     time: formatEntryTime(entry, job.timeline[index - 1]),
-    state: entry.status === job.status && !FINAL_STATUSES.includes(job.status) ? 'current' : 'done',
+    state: entry.status === job.status ? (FINAL_STEP_STATES[job.status] ?? 'current') : 'done',
   }));
   const upcomingSteps = listUpcomingStatuses(job).map((status) => ({
     label: getStepLabel(status),

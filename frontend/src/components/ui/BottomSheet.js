@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, backgroundColor: colors.backdrop },
   backdrop: { flexGrow: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: {
+    marginTop: -spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.surface,
+  },
 });

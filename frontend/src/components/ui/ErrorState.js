@@ -4,17 +4,24 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
+/** Returns the `icon` and `tone` of a failed query's `error`. */
+export function getErrorIcon(error) {
+  return error.code === NO_CONNECTION
+    ? { icon: 'cloud-offline', tone: 'neutral' }
+    : { icon: 'alert-circle', tone: 'error' };
+}
+
 export default function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
-  const isOffline = error.code === NO_CONNECTION;
   return (
     <EmptyState
-      icon={isOffline ? 'cloud-offline' : 'alert-circle'}
-      tone={isOffline ? 'neutral' : 'error'}
+      {...getErrorIcon(error)}
       title={t('common.loadFailed')}
       message={getErrorMessage(error)}
     >
-      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      {error.code !== 'not_found' && (
+        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      )}
     </EmptyState>
   );
 }

@@ -38,4 +38,5 @@ export const fieldStyles = StyleSheet.create({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentHalo}` },
   invalid: { borderColor: colors.error },
+  focusedInvalid: { boxShadow: `0 0 0 3px ${colors.emergencyHalo}` },
 });

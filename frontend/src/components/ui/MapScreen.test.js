@@ -14,7 +14,7 @@ function TrackingScreen() {
 describe('a collapsed sheet', () => {
   beforeEach(async () => {
     await renderScreen(TrackingScreen);
-    await pressButton('Details');
+    await pressButton('Show or hide details');
   });
 
   test('hides its content', () => {
@@ -26,7 +26,7 @@ describe('a collapsed sheet', () => {
   });
 
   test('expands on the next tap', async () => {
-    await pressButton('Details');
+    await pressButton('Show or hide details');
 
     expect(screen.getByText('Content')).toBeOnTheScreen();
   });

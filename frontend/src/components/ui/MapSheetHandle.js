@@ -16,7 +16,7 @@ export default function MapSheetHandle({ isExpanded, onChange }) {
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false} style={styles.overlay}>
         <Touchable
-          aria-label={t('common.details')}
+          aria-label={t('common.toggleDetails')}
           aria-expanded={isExpanded}
           style={styles.target}
           onPress={() => onChange(!isExpanded)}

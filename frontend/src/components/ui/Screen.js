@@ -6,6 +6,7 @@ import { useBottomInset } from './bottomInset';
 import OfflineBanner from './OfflineBanner';
 import ScreenFooter from './ScreenFooter';
 import ScreenHeader from './ScreenHeader';
+import TabBarFade from './TabBarFade';
 import { useRefreshControl } from './useRefreshControl';
 
 /**
@@ -48,10 +49,12 @@ export default function Screen({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer && (
+      {footer ? (
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {footer}
         </ScreenFooter>
+      ) : (
+        <TabBarFade />
       )}
     </View>
   );

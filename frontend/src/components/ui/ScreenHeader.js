@@ -6,7 +6,7 @@ import BackButton from './BackButton';
 import { useWrappingStyle } from './fontScale';
 import Row from './Row';
 
-const MIN_TITLE_WIDTH = 140;
+const MIN_TITLE_WIDTH = 130;
 
 /** The white bar of a `Screen`. `children` replace the title and subtitle. */
 export default function ScreenHeader({ title, subtitle, left = <BackButton />, right, children }) {

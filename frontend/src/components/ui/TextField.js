@@ -23,6 +23,7 @@ export default function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const focusStyle = error ? fieldStyles.focusedInvalid : fieldStyles.focused;
 
   function handleBlur() {
     setIsFocused(false);
@@ -31,9 +32,7 @@ export default function TextField({
 
   return (
     <FieldFrame label={label} hint={hint} error={error} flex={flex}>
-      <View
-        style={[fieldStyles.box, isFocused && fieldStyles.focused, error && fieldStyles.invalid]}
-      >
+      <View style={[fieldStyles.box, isFocused && focusStyle, error && fieldStyles.invalid]}>
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Row } from '../../../components/ui';
+import { AppText, Button, IconButton, Row } from '../../../components/ui';
 import { useNearbyWorkshops } from '../../../hooks/workshopHooks';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
@@ -15,7 +15,6 @@ export default function NearbySummary({ position }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useNearbyWorkshops(position);
-  const buttonProps = { variant: 'text', isCompact: true, style: styles.button };
   return (
     <Row gap="sm" style={styles.row}>
       <AppText role="heading" variant="heading" isMuted={!query.data} style={styles.summary}>
@@ -23,13 +22,20 @@ export default function NearbySummary({ position }) {
       </AppText>
       {query.data?.length > 0 && (
         <Button
-          {...buttonProps}
+          variant="text"
+          isCompact
+          style={styles.button}
           label={t('home.seeList')}
           onPress={() => navigation.navigate('NearbyWorkshops', { position })}
         />
       )}
       {!query.data && query.isError && (
-        <Button {...buttonProps} label={t('common.retry')} onPress={query.refetch} />
+        <IconButton
+          icon="refresh"
+          tone="primary"
+          label={t('common.retry')}
+          onPress={query.refetch}
+        />
       )}
     </Row>
   );

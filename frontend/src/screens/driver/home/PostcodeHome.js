@@ -40,8 +40,8 @@ export default function PostcodeHome({ device, control, footer, onChangePostcode
           rules={{ onChange: onChangePostcode }}
         />
       </LocationPrompt>
-      {children}
       <PostcodeSummary control={control} />
+      {children}
     </Screen>
   );
 }

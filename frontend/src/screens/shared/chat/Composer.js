@@ -36,7 +36,7 @@ export default function Composer({ chatIds, onSendText, onPickFiles }) {
         maxLength={MAX_MESSAGE_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={draft}
-        style={[styles.input, !draft && styles.emptyInput]}
+        style={styles.input}
         onChangeText={setDraft}
       />
       <IconButton
@@ -74,6 +74,5 @@ const styles = StyleSheet.create({
     color: colors.text,
     outlineColor: colors.accent,
   },
-  emptyInput: { height: sizes.touchTarget, paddingBottom: 0, textAlignVertical: 'top' },
   disabled: { opacity: opacity.disabled },
 });

@@ -24,7 +24,6 @@ export default function JobsScreen({ navigation }) {
       message={group === 'active' ? activeHint : t('myJobs.pastHint')}
     >
       <Button
-        variant="secondary"
         label={isDriver ? t('myJobs.findHelp') : t('myJobs.seeRequests')}
         onPress={() => navigation.navigate('Home')}
       />

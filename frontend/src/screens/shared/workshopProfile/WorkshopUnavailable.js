@@ -13,7 +13,7 @@ export default function WorkshopUnavailable() {
         title={t('workshops.unavailableTitle')}
         message={t('workshops.unavailableMessage')}
       >
-        <Button variant="secondary" label={t('common.back')} onPress={navigation.goBack} />
+        <Button label={t('common.back')} onPress={navigation.goBack} />
       </EmptyState>
     </Screen>
   );
