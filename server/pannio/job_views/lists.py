@@ -115,7 +115,7 @@ def build_job_summaries(
             **build_request_fields(job, now),
             workshop=job.workshop,
             mechanic_id=job.mechanic_id,
-            mechanic_name=job.mechanic.name if job.mechanic else None,
+            mechanic_name=job.mechanic.verified_name if job.mechanic else None,
             total_cents=job.total_cents,
             appointment_at=job.appointment_at,
             open_offer_count=offer_counts.get(job.id, 0),

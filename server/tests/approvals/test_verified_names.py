@@ -42,6 +42,12 @@ def test_driver_sees_verified_name_after_renaming(driver_client, renamed_client)
     assert get_name_shown_to_driver(driver_client, renamed_client) == VERIFIED_NAME
 
 
+def test_job_list_shows_verified_name_after_renaming(driver_client, renamed_client):
+    create_job_with_status(driver_client, renamed_client, "en_route")
+
+    assert read_json(driver_client.get("/jobs"))["items"][0]["mechanicName"] == VERIFIED_NAME
+
+
 def test_profile_shows_new_name(renamed_client):
     assert read_json(renamed_client.get("/me"))["name"] == NEW_NAME
 
