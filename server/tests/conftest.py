@@ -4,10 +4,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine
 
-from dev.database import (
-    create_temporary_database,
-    delete_all_rows,
-)
+from dev.database import create_temporary_database, delete_all_rows
 from dev.environment import build_dev_settings
 from dev.fakes.mail import FakeMailer
 from dev.fakes.payments import FakePaymentService
@@ -20,6 +17,7 @@ from pannio.periodic_tasks import run_all_tasks
 from pannio.providers.storage import DiskStorage
 from tests.support.client import create_account_client
 from tests.support.clock import ManualClock
+from tests.support.database import disable_synchronous_commit
 from tests.support.jobs import create_job, create_offer
 from tests.support.ledger import get_reconciled_balances
 from tests.support.operations.requests import SampleRequest
@@ -34,6 +32,7 @@ def fast_password_hashing():
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
+        disable_synchronous_commit(url)
         yield url
 
 
@@ -45,9 +44,25 @@ def engine(database_url):
     engine.dispose()
 
 
+@pytest.fixture(scope="session")
+def pooled_database(database_url):
+    database = Database(database_url, build_dev_settings(database_url).database_pool_size)
+    yield database
+    database.engine.dispose()
+
+
 @pytest.fixture
-def prepared_database(engine):
+def database(settings, engine, pooled_database):
+    """An empty database.
+
+    Each test needs its own semaphore, which binds to an event loop. Sharing the engine keeps its
+    connections and compiled statements.
+    """
     delete_all_rows(engine)
+    database = Database(settings.database_url, settings.database_pool_size)
+    database.engine = pooled_database.engine
+    database.create_session = pooled_database.create_session
+    return database
 
 
 @pytest.fixture
@@ -83,12 +98,10 @@ def push_sender(engine):
 
 
 @pytest.fixture
-def runtime(prepared_database, settings, clock, mailer, storage, payment_service, push_sender):
+def runtime(database, settings, clock, mailer, storage, payment_service, push_sender):
     """A test module replaces a provider by overriding the fixture of that name."""
     providers = Providers(clock, mailer, storage, payment_service, push_sender)
-    database = Database(settings.database_url, settings.database_pool_size)
-    yield Runtime(settings, providers, database)
-    database.engine.dispose()
+    return Runtime(settings, providers, database)
 
 
 @pytest.fixture(scope="session")

@@ -6,6 +6,7 @@ from sqlalchemy import text
 from pannio.accounts.email_codes import EMAIL_RATE_LIMIT, MAX_VALID_CODES_PER_ADDRESS
 from pannio.providers.mail import MailDeliveryError
 from tests.support.accounts import read_latest_code, request_code, request_email_link, submit_code
+from tests.support.database import record_connection_counts
 
 EMAIL = "lena+car@example.com"
 
@@ -56,11 +57,8 @@ def test_mail_server_failure_is_reported(anonymous_client, mailer):
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
 
 
-def test_sending_holds_no_database_connection(anonymous_client, mailer, runtime):
-    connection_counts = []
-    pool = runtime.database.engine.pool
-
-    with patch.object(mailer, "send_email", lambda _: connection_counts.append(pool.checkedout())):
+def test_sending_holds_no_database_connection(anonymous_client, database, mailer):
+    with record_connection_counts(database, mailer, "send_email") as connection_counts:
         request_email_link(anonymous_client, EMAIL)
 
     assert connection_counts == [0]

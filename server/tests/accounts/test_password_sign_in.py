@@ -7,6 +7,7 @@ import pytest
 from pannio.accounts.passwords import PASSWORD_RATE_LIMIT, password_context
 from tests.support.accounts import build_bearer_header, create_second_login, submit_password
 from tests.support.client import read_json
+from tests.support.database import record_connection_counts
 
 
 def exhaust_password_attempts(client, email):
@@ -49,14 +50,9 @@ def test_unknown_address_costs_one_hash_verification(anonymous_client):
     dummy_verify.assert_called_once()
 
 
-def test_hashing_holds_no_database_connection(anonymous_client, runtime):
-    connection_counts = []
-
-    def record_connection_count(*_arguments):
-        connection_counts.append(runtime.database.engine.pool.checkedout())
-
-    with patch.object(password_context, "verify", record_connection_count):
-        submit_password(anonymous_client, "nobody@example.com", "incorrect")
+def test_hashing_holds_no_database_connection(anonymous_client, driver_client, database):
+    with record_connection_counts(database, password_context, "verify") as connection_counts:
+        submit_password(anonymous_client, driver_client.email, "incorrect")
 
     assert connection_counts == [0]
 

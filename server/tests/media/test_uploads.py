@@ -2,9 +2,10 @@ import errno
 
 import pytest
 
-from pannio.media.converter_pool import convert_file
+from pannio.media import service
 from pannio.media.router import UPLOAD_RATE_LIMIT
 from tests.support.client import read_json
+from tests.support.database import record_connection_counts
 from tests.support.media import build_photo, get_upload_error_code, upload_file, upload_photo
 from tests.support.rate_limits import exhaust_rate_limit, get_retry_after_seconds
 
@@ -30,19 +31,11 @@ def test_anonymous_upload_is_refused_before_body_is_read(anonymous_client):
     assert list(body_chunks) == [b"unread"]
 
 
-def test_conversion_holds_no_database_connection(driver_client, runtime, monkeypatch):
-    connection_counts = set()
-    pool = runtime.database.engine.pool
+def test_conversion_holds_no_database_connection(driver_client, database):
+    with record_connection_counts(database, service, "convert_file") as connection_counts:
+        upload_photo(driver_client)
 
-    def count_connections_and_convert(*arguments):
-        connection_counts.add(pool.checkedout())
-        return convert_file(*arguments)
-
-    monkeypatch.setattr("pannio.media.service.convert_file", count_connections_and_convert)
-
-    upload_photo(driver_client)
-
-    assert connection_counts == {0}
+    assert connection_counts == [0]
 
 
 def test_upload_without_file_names_missing_field(driver_client):

@@ -6,7 +6,7 @@ from sqlalchemy import MetaData, NullPool, create_engine, select
 from dev.accounts import TEST_PASSWORD
 from dev.database import create_temporary_database
 from pannio.accounts.models import User
-from pannio.core.database import parse_database_url
+from pannio.core.database import Database, parse_database_url
 from pannio.core.migrations import upgrade_database
 from tests.support.accounts import build_bearer_header, submit_password
 from tests.support.client import list_item_ids, read_json
@@ -31,8 +31,12 @@ def engine(database_url):
 
 
 @pytest.fixture
-def prepared_database(database_url):
+def database(database_url):
+    """The upgraded database, which `runtime` uses in place of an empty one."""
     upgrade_database(database_url)
+    database = Database(database_url, pool_size=1)
+    yield database
+    database.engine.dispose()
 
 
 def sign_in_client(client, email):
@@ -58,11 +62,10 @@ def test_upgrade_keeps_every_stored_value(database_url, engine):
     assert read_rows(engine, released_schema.sorted_tables) == expected_rows
 
 
-@pytest.mark.usefixtures("prepared_database")
-def test_upgrade_stores_the_names_that_reviewers_compared(engine):
+def test_upgrade_stores_the_names_that_reviewers_compared(database):
     statement = select(User.email, User.verified_name).where(User.verified_name != "")
 
-    with engine.connect() as connection:
+    with database.engine.connect() as connection:
         assert dict(connection.execute(statement).all()) == {
             "owner@example.com": "Jonas Weber",
             "employee@example.com": "Piotr Lindner",

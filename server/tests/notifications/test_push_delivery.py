@@ -8,6 +8,7 @@ from pannio.notifications.outbox import claim_batch
 from pannio.notifications.push_delivery import PUSH_CHANNEL, deliver_pushes
 from pannio.notifications.service import notify
 from pannio.providers.push import InvalidDeviceTokenError
+from tests.support.database import record_connection_counts
 from tests.support.jobs import create_job
 from tests.support.notifications import create_notification, list_notifications, register_device
 
@@ -99,12 +100,9 @@ def test_push_claimed_by_another_worker_waits_for_its_lease(
     assert len(push_sender.list_pushes()) == expected_count
 
 
-def test_provider_call_holds_no_connection(runtime, due_push, push_sender):
-    pool = runtime.database.engine.pool
-    connection_counts = []
-    push_sender.send_push.side_effect = lambda _: connection_counts.append(pool.checkedout())
-
-    deliver_pushes(runtime)
+def test_provider_call_holds_no_connection(runtime, database, due_push, push_sender):
+    with record_connection_counts(database, push_sender, "send_push") as connection_counts:
+        deliver_pushes(runtime)
 
     assert connection_counts == [0]
 

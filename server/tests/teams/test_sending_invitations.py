@@ -5,6 +5,7 @@ from pannio.providers.mail import MailDeliveryError
 from pannio.teams.invitations import ADDRESS_RATE_LIMIT, MAX_TEAM_SIZE
 from pannio.teams.models import Invitation
 from tests.support.client import read_json
+from tests.support.database import record_connection_counts
 from tests.support.notifications import list_notifications
 from tests.support.teams import create_invitation, get_membership, get_team, send_invitation
 
@@ -34,13 +35,9 @@ def test_email_uses_the_language_of_an_existing_account(workshop_client, create_
     assert "zaprasza" in mailer.list_emails(ADDRESS)[0].subject
 
 
-def test_email_is_sent_without_a_database_connection(workshop_client, runtime, mailer):
-    connection_counts = []
-    mailer.send_email = lambda _: connection_counts.append(
-        runtime.database.engine.pool.checkedout()
-    )
-
-    create_invitation(workshop_client, ADDRESS)
+def test_email_is_sent_without_a_database_connection(workshop_client, database, mailer):
+    with record_connection_counts(database, mailer, "send_email") as connection_counts:
+        create_invitation(workshop_client, ADDRESS)
 
     assert connection_counts == [0]
 

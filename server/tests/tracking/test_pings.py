@@ -1,11 +1,12 @@
 from datetime import datetime, timedelta
 
 import pytest
-from sqlalchemy import event, func, select
+from sqlalchemy import func, select
 
 from pannio.tracking.models import LocationPing
 from tests.support.client import read_json
 from tests.support.clock import START_TIME
+from tests.support.database import record_statements
 from tests.support.disputes import open_dispute
 from tests.support.jobs import build_position, cancel_job, create_booked_job, create_job_with_status
 from tests.support.sockets import drain_events
@@ -112,13 +113,11 @@ def test_only_newer_pings_are_broadcast(runtime, driver_client, workshop_client,
     assert [message["distanceKm"] for message in messages if message["type"] == "ping"] == [3, 2]
 
 
-def test_ping_takes_two_statements(runtime, workshop_client, job_id, send_ping):
-    calls = []
-    event.listen(runtime.database.engine, "before_cursor_execute", lambda *args: calls.append(args))
+def test_ping_takes_two_statements(database, workshop_client, job_id, send_ping):
+    with record_statements(database) as statements:
+        read_json(send_ping(workshop_client, job_id))
 
-    read_json(send_ping(workshop_client, job_id))
-
-    assert len(calls) == 2
+    assert len(statements) == 2
 
 
 def test_ping_is_refused_after_a_logout(workshop_client, job_id, send_ping):
