@@ -35,25 +35,34 @@ def build_certificate_responses(
     signer: MediaSigner,
     now: datetime,
 ) -> list[CertificateResponse]:
-    return [
-        CertificateResponse(
-            id=certificate.id,
-            kind=certificate.kind,
-            title=certificate.title,
-            issued_on=certificate.issued_on,
-            expires_on=certificate.expires_on,
-            verdict=certificate.verdict,
-            reason_code=certificate.reason_code,
-            reason=certificate.reason,
-            is_carried_over=certificate.is_carried_over,
-            is_new=certificate.is_new,
-            is_required=certificate.kind in required_kinds,
-            is_expired=certificate.has_expired(now),
-            is_expiring_soon=is_expiring_soon(certificate, now),
-            media=signer.sign_media(certificate.media),
-        )
-        for certificate in certificates
-    ]
+    return [build_certificate_response(item, required_kinds, signer, now) for item in certificates]
+
+
+def build_certificate_response(
+    certificate: Certificate,
+    required_kinds: Collection[CertificateKind],
+    signer: MediaSigner,
+    now: datetime,
+) -> CertificateResponse:
+    media = signer.sign_media(certificate.media)
+    return CertificateResponse(
+        id=certificate.id,
+        workshop_id=certificate.member.workshop_id,
+        kind=certificate.kind,
+        title=certificate.title,
+        issued_on=certificate.issued_on,
+        expires_on=certificate.expires_on,
+        verdict=certificate.verdict,
+        reason_code=certificate.reason_code,
+        reason=certificate.reason,
+        is_carried_over=certificate.is_carried_over,
+        is_new=certificate.is_new,
+        is_required=certificate.kind in required_kinds,
+        is_expired=certificate.has_expired(now),
+        is_expiring_soon=is_expiring_soon(certificate, now),
+        media=media,
+        file_url=media.url,
+    )
 
 
 def build_application_response(

@@ -31,6 +31,7 @@ class CertificateRequirement(ApiModel):
 
 class CertificateResponse(ApiModel):
     id: UUID
+    workshop_id: UUID
     kind: CertificateKind
     title: str
     issued_on: date
@@ -44,6 +45,7 @@ class CertificateResponse(ApiModel):
     is_expired: bool
     is_expiring_soon: bool
     media: MediaResponse
+    file_url: str
 
 
 class ApplicationFields(BusinessDetails):

@@ -6,7 +6,8 @@ from sqlalchemy.orm import joinedload
 
 from pannio.chat.access import get_visible_chat
 from pannio.chat.models import Message
-from pannio.chat.schemas import ChatSummary, MessageRequest, MessageResponse, build_message_response
+from pannio.chat.responses import build_message_response
+from pannio.chat.schemas import ChatSummary, MessageRequest, MessageResponse
 from pannio.chat.service import add_message, mark_messages_read
 from pannio.chat.summaries import build_chat_summaries
 from pannio.core.dependencies import CurrentTime, DatabaseSession

@@ -4,12 +4,10 @@ from uuid import UUID
 
 from pydantic import Field
 
-from pannio.chat.access import Chat
-from pannio.chat.models import Message, MessageKind
+from pannio.chat.models import MessageKind
 from pannio.core.schemas import ApiModel, IdempotencyKey, MultilineText
 from pannio.media.schemas import MediaResponse
-from pannio.media.signing import MediaSigner
-from pannio.offers.schemas import OfferResponse, build_offer_response
+from pannio.offers.schemas import OfferResponse
 from pannio.workshops.schemas import WorkshopSummary
 
 MAX_MESSAGE_LENGTH = 2000
@@ -34,9 +32,13 @@ class MessagePreview(ApiModel):
 
 
 class MessageResponse(MessagePreview):
+    job_id: UUID
+    sender_id: UUID | None = Field(description="A workshop gets the driver's only once booked.")
     idempotency_key: str | None = Field(description="For the sender only.")
     media: MediaResponse | None
+    media_url: str | None
     offer: OfferResponse | None
+    offer_id: UUID | None
 
 
 class ChatSummary(ApiModel):
@@ -44,14 +46,3 @@ class ChatSummary(ApiModel):
     is_read_only: bool
     unread_count: int
     last_message: MessagePreview | None
-
-
-def build_message_response(
-    message: Message, chat: Chat, signer: MediaSigner, now: datetime
-) -> MessageResponse:
-    return MessageResponse(
-        **dict(MessagePreview.model_validate(message)),
-        idempotency_key=message.idempotency_key if message.sender_id == chat.viewer_id else None,
-        media=signer.sign_media(message.media) if message.media else None,
-        offer=build_offer_response(message.offer, chat.viewer, now) if message.offer else None,
-    )

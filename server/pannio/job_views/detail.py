@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from pannio.job_views.request_fields import build_request_fields, compute_rounded_distance_km
-from pannio.job_views.schemas import BookedWorkshop, JobDetail, TimelineEntry
+from pannio.job_views.schemas import BookedWorkshop, CompletionPhoto, JobDetail, TimelineEntry
 from pannio.jobs.access import JobAccess
 from pannio.jobs.models import (
     Actor,
@@ -49,6 +49,7 @@ def build_job_detail(
         # A losing workshop does not learn how its competitor's job went.
         detail.status = JobStatus.BOOKED
     if access.actor is Actor.DRIVER:
+        detail.vehicle_id = job.vehicle_id
         add_dispatch_fields(session, detail, job)
     if access.may_see_private_fields:
         add_booking_fields(session, detail, job, signer)
@@ -77,6 +78,7 @@ def add_dispatch_fields(session: Session, detail: JobDetail, job: Job) -> None:
 
 
 def add_booking_fields(session: Session, detail: JobDetail, job: Job, signer: MediaSigner) -> None:
+    detail.driver_id = job.driver_id
     detail.driver_name = job.driver.name
     detail.vehicle.plate = job.vehicle_plate
     detail.timeline = build_timeline(session, job)
@@ -91,8 +93,10 @@ def add_booking_fields(session: Session, detail: JobDetail, job: Job, signer: Me
     detail.appointment_at = job.appointment_at
     detail.payment = PaymentResponse.model_validate(find_booking_payment(session, job.id))
     detail.completion_note = job.completion_note
-    photos = list_attached_media(job, AttachmentPurpose.COMPLETION)
-    detail.completion_photos = [signer.sign_media(photo) for photo in photos]
+    detail.completion_photos = [
+        CompletionPhoto(**dict(signer.sign_media(photo)), job_id=job.id, taken_at=photo.created_at)
+        for photo in list_attached_media(job, AttachmentPurpose.COMPLETION)
+    ]
     detail.auto_confirm_at = job.auto_confirm_at
     detail.disputed_at = job.disputed_at
 

@@ -67,6 +67,11 @@ class TimelineEntry(ApiModel):
     at: datetime
 
 
+class CompletionPhoto(MediaResponse):
+    job_id: UUID
+    taken_at: datetime = Field(description="The time of the upload, which a phone cannot falsify.")
+
+
 class JobDetail(JobRequestFields):
     server_time: datetime
     allowed_actions: list[Action]
@@ -79,6 +84,7 @@ class JobDetail(JobRequestFields):
     is_lost: bool = Field(default=False, description="The workshop can no longer win the request.")
 
     # For the driver.
+    vehicle_id: UUID | None = None
     radius_km: int | None = None
     notified_workshop_count: int | None = None
     suggest_widening_at: datetime | None = None
@@ -87,6 +93,7 @@ class JobDetail(JobRequestFields):
     # the job ends, and a reviewer never.
     lat: float | None = None
     lng: float | None = None
+    driver_id: UUID | None = None
     driver_name: str | None = None
     accepted_offer_id: UUID | None = None
     workshop: BookedWorkshop | None = None
@@ -96,7 +103,7 @@ class JobDetail(JobRequestFields):
     payment: PaymentResponse | None = None
     timeline: list[TimelineEntry] = []
     completion_note: str | None = None
-    completion_photos: list[MediaResponse] = []
+    completion_photos: list[CompletionPhoto] = []
     auto_confirm_at: datetime | None = None
     disputed_at: datetime | None = None
     cancelled_by: Actor | None = None

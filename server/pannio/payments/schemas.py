@@ -6,6 +6,7 @@ from pannio.payments.models import PaymentStatus
 
 class PaymentResponse(ApiModel):
     id: UUID
+    job_id: UUID
     status: PaymentStatus
     amount_cents: int
     released_cents: int

@@ -19,6 +19,7 @@ def request_deletion(
     session.commit()
     return DeletionRequestResponse(
         id=request.id,
+        user_id=request.user_id,
         status=request.status,
         requested_at=request.requested_at,
         is_deferred=is_deferred,

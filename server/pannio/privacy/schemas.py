@@ -9,6 +9,7 @@ from pannio.privacy.models import DeletionStatus
 
 class DeletionRequestResponse(ApiModel):
     id: UUID
+    user_id: UUID
     status: DeletionStatus
     requested_at: datetime
     is_deferred: bool = Field(description="A started job or a dispute must end first.")

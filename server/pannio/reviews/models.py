@@ -5,7 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pannio.core.models import Entity
-from pannio.jobs.models import Job
+from pannio.jobs.models import Job, JobType
 from pannio.workshops.models import Workshop
 
 MAX_STARS = 5
@@ -27,3 +27,11 @@ class Review(Entity):
     created_at: Mapped[datetime]
 
     job: Mapped[Job] = relationship()
+
+    @property
+    def job_type(self) -> JobType:
+        return self.job.type
+
+    @property
+    def category(self) -> str | None:
+        return self.job.category

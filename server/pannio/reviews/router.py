@@ -13,12 +13,7 @@ from pannio.jobs.dependencies import VisibleJob
 from pannio.jobs.models import Actor, Job
 from pannio.reviews import service
 from pannio.reviews.models import Review
-from pannio.reviews.schemas import (
-    JobReviewResponse,
-    ReviewRequest,
-    ReviewResponse,
-    build_review_response,
-)
+from pannio.reviews.schemas import JobReviewResponse, ReviewDetail, ReviewRequest, ReviewResponse
 from pannio.workshops.visibility import is_workshop_approved
 
 router = APIRouter(tags=["reviews"])
@@ -32,11 +27,11 @@ def create_review(
     access: VisibleJob,
     session: DatabaseSession,
     now: CurrentTime,
-) -> ReviewResponse:
+) -> ReviewDetail:
     lock_signed_in_user(session, login)
     review = service.create_review(session, access.job, body, now)
     session.commit()
-    return build_review_response(review)
+    return ReviewDetail.model_validate(review)
 
 
 @router.get("/jobs/{job_id}/review")
@@ -46,7 +41,7 @@ def get_job_review(
     if not access.may_see_private_fields:
         raise NotFoundError(f"job_id={access.job.id} is not booked with the caller's workshop")
     if review := service.find_job_review(session, access.job.id):
-        return JobReviewResponse(review=build_review_response(review), reviewable_until=None)
+        return JobReviewResponse(review=ReviewDetail.model_validate(review), reviewable_until=None)
     deadline = service.find_review_deadline(access.job, now)
     return JobReviewResponse(
         review=None, reviewable_until=deadline if access.actor is Actor.DRIVER else None
@@ -70,4 +65,5 @@ def list_workshop_reviews(
         .options(joinedload(Review.job, innerjoin=True).load_only(Job.type, Job.category))
     )
     reviews, next_cursor = fetch_page(session, statement, Review.created_at, page, descending=True)
-    return Page(items=list(map(build_review_response, reviews)), next_cursor=next_cursor)
+    items = [ReviewResponse.model_validate(review) for review in reviews]
+    return Page(items=items, next_cursor=next_cursor)

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from pannio.core.schemas import ApiModel, MultilineText
 from pannio.jobs.models import JobType
-from pannio.reviews.models import MAX_STARS, Review
+from pannio.reviews.models import MAX_STARS
 
 
 class ReviewRequest(ApiModel):
@@ -22,18 +22,14 @@ class ReviewResponse(ApiModel):
     created_at: datetime
 
 
+class ReviewDetail(ReviewResponse):
+    """For the job's parties. In a public list, the job's id could identify the author."""
+
+    job_id: UUID
+    workshop_id: UUID
+
+
 class JobReviewResponse(ApiModel):
-    review: ReviewResponse | None
+    review: ReviewDetail | None
     # Null unless the caller can review the job now.
     reviewable_until: datetime | None
-
-
-def build_review_response(review: Review) -> ReviewResponse:
-    return ReviewResponse(
-        id=review.id,
-        stars=review.stars,
-        text=review.text,
-        job_type=review.job.type,
-        category=review.job.category,
-        created_at=review.created_at,
-    )

@@ -31,9 +31,9 @@ def get_membership(
 def update_workshop_settings(
     body: WorkshopSettingsRequest, owner: CurrentOwner, session: DatabaseSession, now: CurrentTime
 ) -> OwnWorkshop:
-    workshop = service.update_workshop_settings(session, owner.workshop_id, body, now)
+    service.update_workshop_settings(session, owner.workshop_id, body, now)
     session.commit()
-    return OwnWorkshop.model_validate(workshop)
+    return views.build_own_workshop(session, owner)
 
 
 @router.get("/me/workshop/team")

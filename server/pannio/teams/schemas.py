@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from pannio.accounts.schemas import EmailAddress
 from pannio.core.schemas import ApiModel
 from pannio.workshops.fields import Description, Phone, RadiusKm
@@ -15,6 +17,7 @@ class InvitingWorkshop(WorkshopSummary):
 
 
 class OwnWorkshop(InvitingWorkshop):
+    owner_id: UUID
     description: str
     phone: str | None
     lat: float
@@ -22,6 +25,9 @@ class OwnWorkshop(InvitingWorkshop):
     radius_km: int
     services: list[ServiceCategory]
     status: WorkshopStatus
+    reject_reason: str | None = Field(
+        default=None, description="While rejected: the reviewer's text, or else the reason's code."
+    )
     available: bool
     approved_at: datetime | None
 

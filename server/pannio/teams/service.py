@@ -11,13 +11,13 @@ from pannio.jobs.queries import has_unfinished_assignment
 from pannio.notifications.service import notify
 from pannio.teams.errors import MechanicAssignedError
 from pannio.teams.schemas import WorkshopSettingsRequest
-from pannio.workshops.models import MemberStatus, Workshop, WorkshopMember, WorkshopStatus
+from pannio.workshops.models import MemberStatus, WorkshopMember, WorkshopStatus
 from pannio.workshops.queries import lock_workshop
 
 
 def update_workshop_settings(
     session: Session, workshop_id: UUID, request: WorkshopSettingsRequest, now: datetime
-) -> Workshop:
+) -> None:
     workshop = lock_workshop(session, workshop_id)
     if workshop.status is WorkshopStatus.CLOSED:
         raise DeletionPendingError(f"the owner of workshop_id={workshop_id} has requested deletion")
@@ -28,7 +28,6 @@ def update_workshop_settings(
     if request.radius_km is not None and request.radius_km != workshop.radius_km:
         workshop.radius_km = request.radius_km
         dispatch_open_requests(session, workshop, now)
-    return workshop
 
 
 def remove_member(session: Session, member_id: UUID, caller: WorkshopMember, now: datetime) -> None:

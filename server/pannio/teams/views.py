@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from pannio.accounts.models import User
+from pannio.approvals.queries import list_latest_applications
 from pannio.teams import queries
 from pannio.teams.schemas import (
     MembershipResponse,
@@ -14,14 +15,14 @@ from pannio.teams.schemas import (
     TeamResponse,
 )
 from pannio.teams.service import may_remove_member
-from pannio.workshops.models import MemberStatus, WorkshopMember
+from pannio.workshops.models import MemberStatus, WorkshopMember, WorkshopStatus
 from pannio.workshops.queries import find_membership
 
 
 def build_membership(session: Session, user: User, now: datetime) -> MembershipResponse:
     if member := find_membership(session, user.id):
         return MembershipResponse(
-            workshop=OwnWorkshop.model_validate(member.workshop),
+            workshop=build_own_workshop(session, member),
             member=OwnMember.model_validate(member),
         )
     invitations = queries.list_received_invitations(session, user.email, now)
@@ -29,6 +30,14 @@ def build_membership(session: Session, user: User, now: datetime) -> MembershipR
         invitations=[ReceivedInvitation.model_validate(row) for row in invitations],
         was_removed=queries.has_removed_membership(session, user.id),
     )
+
+
+def build_own_workshop(session: Session, member: WorkshopMember) -> OwnWorkshop:
+    workshop = OwnWorkshop.model_validate(member.workshop)
+    if workshop.status is WorkshopStatus.REJECTED and member.is_owner:
+        [application] = list_latest_applications(session, member.id, limit=1)
+        workshop.reject_reason = application.reason or application.reason_code
+    return workshop
 
 
 def build_team(session: Session, caller: WorkshopMember, now: datetime) -> TeamResponse:

@@ -84,10 +84,12 @@ def compute_reminder_time(expires_on: date | None) -> datetime | None:
 def build_document_response(
     document: VehicleDocument, signer: MediaSigner
 ) -> VehicleDocumentResponse:
+    media = signer.sign_media(document.media)
     return VehicleDocumentResponse(
         id=document.id,
         vehicle_id=document.vehicle_id,
         kind=document.kind,
-        media=signer.sign_media(document.media),
+        media=media,
+        file_url=media.url,
         expires_on=document.expires_on,
     )

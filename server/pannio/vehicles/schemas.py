@@ -42,6 +42,7 @@ class VehicleRequest(ApiModel):
 
 class VehicleResponse(ApiModel):
     id: UUID
+    owner_id: UUID
     make: str
     model: str
     year: int
@@ -61,6 +62,7 @@ class VehicleDocumentResponse(ApiModel):
     vehicle_id: UUID
     kind: DocumentKind
     media: MediaResponse
+    file_url: str
     expires_on: date | None
 
 

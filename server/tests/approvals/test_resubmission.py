@@ -14,6 +14,7 @@ from tests.support.applications import (
     resubmit_application,
 )
 from tests.support.client import read_json
+from tests.support.teams import get_membership
 
 
 @pytest.fixture
@@ -28,6 +29,21 @@ def test_applicant_reads_the_reason_for_a_rejected_certificate(rejected_client):
     insurance = get_approval(rejected_client)["applications"][0]["certificates"][1]
 
     assert insurance.items() >= REJECTION.items()
+
+
+@pytest.mark.parametrize(
+    ("reason", "expected_reason"), [("Too dark.", "Too dark."), ("", "illegible")]
+)
+def test_rejected_workshop_has_a_reason(pending_client, reviewer_client, reason, expected_reason):
+    reject_application(reviewer_client, pending_client.application_id, reason=reason)
+
+    assert get_membership(pending_client)["workshop"]["rejectReason"] == expected_reason
+
+
+def test_resubmission_clears_the_reason_of_the_workshop(rejected_client):
+    create_renewal(rejected_client)
+
+    assert get_membership(rejected_client)["workshop"]["rejectReason"] is None
 
 
 def test_verified_certificates_stay_verified(rejected_client):

@@ -63,6 +63,12 @@ def test_submission_notifies_reviewers(applicant_client, reviewer_client):
     assert notification["applicationId"] == application["id"]
 
 
+def test_applicant_downloads_a_submitted_certificate(applicant_client):
+    certificate = create_application(applicant_client)["certificates"][0]
+
+    assert applicant_client.get(certificate["fileUrl"]).is_success
+
+
 def test_missing_certificates_are_named(applicant_client):
     response = submit_application(applicant_client, services=["brakes"])
 

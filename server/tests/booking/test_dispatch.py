@@ -138,6 +138,10 @@ def test_radius_widens_only_once(driver_client, job_id):
     assert response.json()["code"] == "action_not_allowed"
 
 
+def test_widening_is_suggested_after_15_minutes(driver_client, job_id):
+    assert get_job(driver_client, job_id)["suggestWideningAt"].startswith("2027-01-12T09:15")
+
+
 def test_widening_is_suggested_at_once_without_recipients(driver_client):
     job = get_job(driver_client, create_job(driver_client))
 

@@ -1,13 +1,13 @@
 from functools import partial
 
 import pytest
-from sqlalchemy import event
 
 from pannio.chat.service import MESSAGE_RATE_LIMIT
 from tests.support.chat import create_message, list_messages, send_message
 from tests.support.client import read_json
 from tests.support.concurrency import run_concurrently
-from tests.support.jobs import create_offer
+from tests.support.database import record_statements
+from tests.support.jobs import accept_offer, create_offer
 from tests.support.media import upload_pdf, upload_photo, upload_video
 from tests.support.rate_limits import exhaust_rate_limit, get_retry_after_seconds
 
@@ -45,7 +45,7 @@ def test_recipient_can_download_attached_media(
     create_message(workshop_client, chat_path, kind=media["kind"], mediaId=media["id"])
 
     [message] = list_messages(driver_client, chat_path)
-    assert driver_client.get(message["media"]["url"]).status_code == 200
+    assert driver_client.get(message["mediaUrl"]).status_code == 200
 
 
 def test_pdf_cannot_be_sent_as_a_photo(workshop_client, chat_path):
@@ -92,6 +92,30 @@ def test_idempotency_key_is_hidden_from_the_recipient(driver_client, workshop_cl
     assert list_messages(driver_client, chat_path)[0]["idempotencyKey"] is None
 
 
+def test_id_of_driver_is_hidden_before_booking(
+    driver_client, workshop_client, chat_path, open_offer
+):
+    create_message(driver_client, chat_path)
+
+    sender_ids = [message["senderId"] for message in list_messages(workshop_client, chat_path)]
+
+    assert sender_ids == [None, workshop_client.user_id]
+
+
+def test_booked_workshop_sees_id_of_driver(driver_client, workshop_client, chat_path, open_offer):
+    create_message(driver_client, chat_path)
+
+    read_json(accept_offer(driver_client, open_offer))
+
+    assert list_messages(workshop_client, chat_path)[0]["senderId"] == driver_client.user_id
+
+
+def test_offer_card_names_its_job_and_offer(driver_client, job_id, chat_path, open_offer):
+    [card] = list_messages(driver_client, chat_path)
+
+    assert (card["jobId"], card["offerId"]) == (job_id, open_offer["id"])
+
+
 def test_paging_backwards_is_stable_under_new_messages(workshop_client, chat_path):
     for body in ["first", "second", "third"]:
         create_message(workshop_client, chat_path, body)
@@ -116,21 +140,17 @@ def test_offer_cards_show_the_current_status(
 
 
 def test_query_count_is_independent_of_page_size(
-    runtime, driver_client, workshop_client, job_id, chat_path
+    database, driver_client, workshop_client, job_id, chat_path
 ):
     for index in range(3):
         create_offer(workshop_client, job_id, partsCents=index)
         create_message(
             workshop_client, chat_path, kind="photo", mediaId=upload_photo(workshop_client)["id"]
         )
-    statements = []
-    event.listen(
-        runtime.database.engine, "after_cursor_execute", lambda *args: statements.append(args)
-    )
 
     def count_queries(limit):
-        statements.clear()
-        read_json(driver_client.get(chat_path, params={"limit": limit}))
+        with record_statements(database) as statements:
+            read_json(driver_client.get(chat_path, params={"limit": limit}))
         return len(statements)
 
     assert count_queries(limit=6) == count_queries(limit=1)

@@ -1,3 +1,4 @@
+from tests.support.applications import suspend_workshop
 from tests.support.disputes import (
     WORKSHOP_STATEMENT,
     add_statement,
@@ -41,6 +42,12 @@ def test_statement_is_refused_after_decision(workshop_client, reviewer_client, d
     resolve_dispute(reviewer_client, dispute)
 
     assert add_statement(workshop_client, job_id).json()["code"] == "dispute_already_resolved"
+
+
+def test_suspended_workshop_can_answer(workshop_client, reviewer_client, job_id):
+    suspend_workshop(reviewer_client, workshop_client.workshop_id).raise_for_status()
+
+    assert add_statement(workshop_client, job_id).status_code == 200
 
 
 def test_assigned_mechanic_answers_for_workshop(driver_client, employee_client):

@@ -11,6 +11,7 @@ from tests.support.jobs import (
     create_offer,
     get_job,
 )
+from tests.support.media import upload_photo
 
 
 def get_private_fields(client, job_id):
@@ -57,6 +58,36 @@ def test_booked_workshop_sees_name_plate_and_position(driver_client, workshop_cl
     private_fields = get_private_fields(workshop_client, job_id)
 
     assert private_fields == ["Lena Krüger", "B KM 2041", 52.52, 13.405]
+
+
+def test_request_hides_ids_of_driver_and_vehicle(workshop_client, job_id):
+    job = get_job(workshop_client, job_id)
+
+    assert (job["driverId"], job["vehicleId"]) == (None, None)
+
+
+def test_driver_sees_ids_of_driver_and_vehicle(driver_client, job_id):
+    job = get_job(driver_client, job_id)
+
+    assert (job["driverId"], job["vehicleId"]) == (driver_client.user_id, driver_client.vehicle_id)
+
+
+def test_driver_gets_phone_number_of_booked_workshop(driver_client, create_workshop):
+    job_id = create_booked_job(driver_client, create_workshop(phone="+49301234567"))
+
+    assert get_job(driver_client, job_id)["workshop"]["phone"] == "+49301234567"
+
+
+def test_completion_photo_has_its_job_and_upload_time(driver_client, workshop_client, clock):
+    job_id = create_job_with_status(driver_client, workshop_client, "in_progress")
+    clock.advance_time(minutes=10)
+    body = {"mediaIds": [upload_photo(workshop_client)["id"]]}
+    clock.advance_time(minutes=5)
+
+    read_json(workshop_client.post(f"/jobs/{job_id}/mark-done", json=body))
+
+    [photo] = get_job(driver_client, job_id)["completionPhotos"]
+    assert (photo["jobId"], photo["takenAt"][:16]) == (job_id, "2027-01-12T09:10")
 
 
 def test_workshop_loses_position_when_job_ends(driver_client, workshop_client):

@@ -36,6 +36,12 @@ def test_booked_workshop_reads_review(driver_client, workshop_client, job_id):
     assert get_job_review(workshop_client, job_id)["review"]["text"] == "Quick and friendly."
 
 
+def test_own_review_names_its_job_and_workshop(driver_client, workshop_client, job_id):
+    review = read_json(submit_review(driver_client, job_id))
+
+    assert (review["jobId"], review["workshopId"]) == (job_id, workshop_client.workshop_id)
+
+
 def test_owner_is_notified(driver_client, workshop_client, job_id):
     submit_review(driver_client, job_id, stars=4)
 

@@ -40,6 +40,12 @@ def test_pdf_document_has_viewable_pages(driver_client):
     assert driver_client.get(document["media"]["pageUrls"][0]).is_success
 
 
+def test_file_url_serves_the_document(driver_client):
+    document = read_json(create_document(driver_client))
+
+    assert driver_client.get(document["fileUrl"]).is_success
+
+
 def test_documents_are_listed_by_expiry(driver_client):
     for expires_on in [None, "2027-12-31", "2027-01-31"]:
         create_document(driver_client, expiresOn=expires_on)

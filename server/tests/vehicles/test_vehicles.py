@@ -77,6 +77,11 @@ def test_invalid_value_names_its_field(driver_client, overrides, expected_fields
     assert create_vehicle(driver_client, **overrides).json()["fields"] == expected_fields
 
 
+@pytest.mark.parametrize("year", [1950, 2028])
+def test_year_ranges_from_1950_to_next_year(driver_client, year):
+    assert create_vehicle(driver_client, year=year).is_success
+
+
 def test_vehicle_count_is_limited(driver_client):
     for index in range(MAX_VEHICLES_PER_DRIVER - 1):
         read_json(create_vehicle(driver_client, plate=f"B X {index}"))
