@@ -10,7 +10,8 @@ from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect
 
-from pannio.accounts.dependencies import CurrentUser, DetachedUser
+from pannio.accounts.dependencies import CurrentUser, DetachedLogin
+from pannio.accounts.models import Login
 from pannio.core.dependencies import AppRuntime, CurrentTime, DatabaseSession
 from pannio.core.errors import NotFoundError, ValidationFailedError
 from pannio.core.rate_limits import RateLimit, enforce_rate_limit
@@ -45,35 +46,37 @@ conversion_executor = ThreadPoolExecutor(MAX_CONCURRENT_CONVERSIONS, "media-conv
 @router.post("/media", status_code=201, openapi_extra={"requestBody": UPLOAD_BODY})
 async def upload_media(
     request: Request,
-    user: DetachedUser,
+    login: DetachedLogin,
     runtime: AppRuntime,
     signer: RequestMediaSigner,
     now: CurrentTime,
 ) -> MediaResponse:
     """Store a photo (10 MiB), a video (60 s, 100 MiB) or a PDF (20 pages, 20 MiB)."""
-    await runtime.database.run_transaction(enforce_rate_limit, UPLOAD_RATE_LIMIT, user.id, now)
+    await runtime.database.run_transaction(
+        enforce_rate_limit, UPLOAD_RATE_LIMIT, login.user_id, now
+    )
     try:
         with translate_full_disk():
             async with request.form(max_files=1, max_fields=1) as form:
                 file = form.get("file")
                 if not isinstance(file, UploadFile):
                     raise ValidationFailedError("file is missing", fields={"file": "required"})
-                return signer.sign_media(await save_upload(runtime, user.id, file))
+                return signer.sign_media(await save_upload(runtime, login, file))
     except ClientDisconnect as error:
         raise ValidationFailedError("client disconnected during the upload") from error
 
 
-async def save_upload(runtime: Runtime, owner_id: UUID, file: UploadFile) -> Media:
+async def save_upload(runtime: Runtime, login: Login, file: UploadFile) -> Media:
     storage = runtime.providers.storage
     # Receiving the body can take minutes, so the request's time is out of date.
     now = runtime.providers.clock.get_current_time()
     media_id = await runtime.database.run_transaction(create_pending_upload, now)
     try:
         conversion = conversion_executor.submit(
-            store_media, storage, media_id, owner_id, file.file, file.filename or "", now
+            store_media, storage, media_id, login.user_id, file.file, file.filename or "", now
         )
         media = await asyncio.wrap_future(conversion)
-        await runtime.database.run_transaction(complete_upload, media)
+        await runtime.database.run_transaction(complete_upload, login, media)
     except Exception:
         await run_in_threadpool(storage.delete_directory, str(media_id))
         raise

@@ -7,6 +7,8 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from pannio.accounts.logins import lock_signed_in_user
+from pannio.accounts.models import Login
 from pannio.media.converter_pool import convert_file
 from pannio.media.file_types import check_file_size, detect_media_kind
 from pannio.media.models import Media, PendingUpload
@@ -55,7 +57,9 @@ def store_media(
     return media
 
 
-def complete_upload(session: Session, media: Media) -> None:
+def complete_upload(session: Session, login: Login, media: Media) -> None:
+    """Replace the pending upload, unless the account was anonymised during the transfer."""
+    lock_signed_in_user(session, login)
     session.delete(session.get_one(PendingUpload, media.id, with_for_update=True))
     session.add(media)
 

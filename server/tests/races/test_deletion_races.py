@@ -15,7 +15,7 @@ from pannio.media.models import Media
 from pannio.privacy.anonymisation import anonymise_user
 from tests.support.concurrency import wait_for_blocked_statement
 from tests.support.jobs import create_job_with_status
-from tests.support.media import upload_photo
+from tests.support.media import build_photo, upload_file, upload_photo
 from tests.support.vehicles import create_vehicle
 
 
@@ -48,6 +48,14 @@ def test_vehicle_is_refused_during_anonymisation(
     response = send_during_deletion(partial(create_vehicle, driver_client), anonymise_driver)
 
     assert response.status_code == 401
+
+
+def test_upload_is_refused_during_anonymisation(
+    driver_client, send_during_deletion, anonymise_driver
+):
+    send_upload = partial(upload_file, driver_client, build_photo(), "photo.jpg")
+
+    assert send_during_deletion(send_upload, anonymise_driver).status_code == 401
 
 
 def test_review_is_refused_during_anonymisation(
