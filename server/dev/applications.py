@@ -13,7 +13,7 @@ from pannio.accounts.queries import list_reviewer_ids
 from pannio.approvals.decisions import apply_approval, apply_rejection
 from pannio.approvals.models import Application, Decision, DecisionAction
 from pannio.approvals.request_schemas import CertificateRequest, RejectionRequest
-from pannio.approvals.requirements import get_application_kind, list_member_required_kinds
+from pannio.approvals.requirements import get_next_application_kind, list_member_required_kinds
 from pannio.approvals.schemas import BusinessDetails
 from pannio.approvals.snapshots import build_application
 from pannio.approvals.verdicts import ACTIONS_BY_VERDICT
@@ -67,7 +67,7 @@ def create_application(
         )
     details = BusinessDetails.model_validate(member.workshop)
     application = build_application(
-        member, get_application_kind(member), details, certificates, member.created_at
+        member, get_next_application_kind(member), details, certificates, member.created_at
     )
     session.add(application)
     session.flush()

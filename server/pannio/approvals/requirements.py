@@ -45,7 +45,7 @@ def list_requirements(
     ]
 
 
-def get_application_kind(member: WorkshopMember | None) -> ApplicationKind:
+def get_next_application_kind(member: WorkshopMember | None) -> ApplicationKind:
     """Return the kind of the next application of `member`, or of a user without a workshop."""
     if member is None:
         return ApplicationKind.INITIAL
@@ -55,7 +55,7 @@ def get_application_kind(member: WorkshopMember | None) -> ApplicationKind:
 
 
 def list_member_required_kinds(member: WorkshopMember) -> list[CertificateKind]:
-    return list_required_kinds(get_application_kind(member), member.workshop.services)
+    return list_required_kinds(get_next_application_kind(member), member.workshop.services)
 
 
 def list_missing_kinds(

@@ -10,7 +10,7 @@ from pannio.approvals.expiry import get_approval_subject, is_expiring_soon
 from pannio.approvals.models import Application, ApplicationStatus
 from pannio.approvals.queries import list_latest_applications
 from pannio.approvals.requirements import (
-    get_application_kind,
+    get_next_application_kind,
     list_member_required_kinds,
     list_missing_kinds,
     list_required_kinds,
@@ -80,7 +80,7 @@ def build_application_response(
 def build_approval_response(
     session: Session, member: WorkshopMember | None, signer: MediaSigner, now: datetime
 ) -> ApprovalResponse:
-    next_kind = get_application_kind(member)
+    next_kind = get_next_application_kind(member)
     if member is None:
         return ApprovalResponse(allowed_application_kind=next_kind)
     applications = list_latest_applications(session, member.id, MAX_LISTED_APPLICATIONS)

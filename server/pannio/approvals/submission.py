@@ -13,7 +13,7 @@ from pannio.approvals.errors import (
 from pannio.approvals.models import Application, ApplicationKind, ApplicationStatus
 from pannio.approvals.queries import find_pending_application, list_latest_applications
 from pannio.approvals.request_schemas import ApplicationRequest
-from pannio.approvals.requirements import get_application_kind
+from pannio.approvals.requirements import get_next_application_kind
 from pannio.approvals.schemas import BusinessDetails
 from pannio.approvals.snapshots import build_application, carry_over_verdicts, get_content_key
 from pannio.approvals.validation import resolve_details, validate_certificates
@@ -71,7 +71,7 @@ def lock_applicant(session: Session, user_id: UUID, kind: ApplicationKind) -> Wo
             raise ApplicationNotAllowedError(f"the membership of user_id={user_id} has ended")
         if find_pending_application(session, member.id):
             raise ApplicationPendingError(f"member_id={member.id} has a pending application")
-    if user.deletion_requested_at or kind is not get_application_kind(member):
+    if user.deletion_requested_at or kind is not get_next_application_kind(member):
         raise ApplicationNotAllowedError(f"user_id={user_id} cannot submit kind={kind}")
     return member
 

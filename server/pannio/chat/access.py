@@ -44,9 +44,9 @@ def list_visible_chats(
             workshop=workshop,
             viewer=access.actor,
             viewer_id=access.user.id,
-            is_read_only=is_chat_read_only(access, workshop, can_still_win, now),
+            is_read_only=is_chat_read_only(access, workshop, may_offer, now),
         )
-        for workshop, can_still_win in session.execute(statement)
+        for workshop, may_offer in session.execute(statement)
     ]
 
 
@@ -76,10 +76,10 @@ def build_visibility_filter(access: JobAccess) -> ColumnElement[bool]:
 
 
 def is_chat_read_only(
-    access: JobAccess, workshop: Workshop, can_still_win: bool, now: datetime
+    access: JobAccess, workshop: Workshop, may_offer: bool, now: datetime
 ) -> bool:
     job = access.job
     has_expired = job.expires_at is not None and job.expires_at <= now
     if access.actor is Actor.REVIEWER or job.ended_at or has_expired:
         return True
-    return not can_still_win and workshop.id != job.workshop_id
+    return not may_offer and workshop.id != job.workshop_id

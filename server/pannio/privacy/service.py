@@ -40,7 +40,7 @@ def request_deletion(session: Session, user_id: UUID, now: datetime) -> Deletion
 def process_deletion_request(
     storage: Storage, session: Session, request: DeletionRequest, now: datetime
 ) -> None:
-    """Anonymise the account, or postpone `request` while its jobs may still end by themselves."""
+    """Anonymise the account, or postpone `request` while its jobs are unfinished."""
     user = lock_user(session, request.user_id)
     member = lock_membership(session, user.id)
     unfinished_jobs = lock_unfinished_jobs(session, user.id)

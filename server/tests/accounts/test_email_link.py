@@ -12,7 +12,7 @@ EMAIL = "lena+car@example.com"
 
 
 @pytest.fixture
-def flooded_email(create_remote_client, driver_client):
+def email_at_code_limit(create_remote_client, driver_client):
     for index in range(MAX_VALID_CODES_PER_ADDRESS + 2):
         request_email_link(create_remote_client(f"203.0.113.{index}"), driver_client.email)
     return driver_client.email
@@ -72,16 +72,18 @@ def test_request_limit_applies_only_to_its_client(anonymous_client, stranger_cli
     assert request_email_link(anonymous_client, EMAIL).is_success
 
 
-def test_emails_to_one_address_are_limited_across_clients(flooded_email, mailer):
-    assert len(mailer.list_emails(flooded_email)) == MAX_VALID_CODES_PER_ADDRESS
+def test_emails_to_one_address_are_limited_across_clients(email_at_code_limit, mailer):
+    assert len(mailer.list_emails(email_at_code_limit)) == MAX_VALID_CODES_PER_ADDRESS
 
 
-def test_driver_signs_in_after_strangers_reach_email_limit(anonymous_client, flooded_email, mailer):
-    request_email_link(anonymous_client, flooded_email).raise_for_status()
+def test_driver_signs_in_after_strangers_reach_email_limit(
+    anonymous_client, email_at_code_limit, mailer
+):
+    request_email_link(anonymous_client, email_at_code_limit).raise_for_status()
 
-    code = read_latest_code(mailer, flooded_email)
+    code = read_latest_code(mailer, email_at_code_limit)
 
-    assert submit_code(anonymous_client, flooded_email, code).is_success
+    assert submit_code(anonymous_client, email_at_code_limit, code).is_success
 
 
 def test_sign_in_page_links_to_app_in_requested_language(anonymous_client):

@@ -86,10 +86,11 @@ def test_approved_renewal_prevents_the_suspension(
 
 
 def test_expiry_suspends_the_workshop(expired_client):
-    approval = get_approval(expired_client)
+    assert get_approval(expired_client)["suspension"]["reasonCode"] == "expired"
 
-    assert approval["suspension"]["reasonCode"] == "expired"
-    assert approval["missingKinds"] == ["liability_insurance"]
+
+def test_expired_certificate_is_reported_as_missing(expired_client):
+    assert get_approval(expired_client)["missingKinds"] == ["liability_insurance"]
 
 
 def test_expiry_is_announced_once(expired_client, run_periodic_tasks):

@@ -12,10 +12,11 @@ from tests.support.client import read_json
 from tests.support.jobs import create_job, submit_offer
 from tests.support.notifications import list_notification_kinds
 from tests.support.sockets import drain_events
+from tests.support.teams import get_membership
 
 
 def get_member_status(client):
-    return read_json(client.get("/me/workshop"))["member"]["status"]
+    return get_membership(client)["member"]["status"]
 
 
 def test_approved_mechanic_can_offer(create_employee, reviewer_client, driver_client):

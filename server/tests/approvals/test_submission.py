@@ -6,12 +6,15 @@ from tests.support.applications import (
     build_certificates,
     create_application,
     get_approval,
+    get_case,
     resubmit_application,
     submit_application,
 )
 from tests.support.client import read_json
+from tests.support.jobs import build_position
 from tests.support.notifications import list_notifications
 from tests.support.rate_limits import exhaust_rate_limit, get_retry_after_seconds
+from tests.support.teams import get_membership
 
 
 def list_required_kinds(client, **params):
@@ -39,7 +42,7 @@ def test_user_without_a_workshop_may_submit_an_initial_application(applicant_cli
 def test_first_application_creates_a_pending_workshop(applicant_client):
     application = create_application(applicant_client)
 
-    workshop = read_json(applicant_client.get("/me/workshop"))["workshop"]
+    workshop = get_membership(applicant_client)["workshop"]
     assert (workshop["id"], workshop["status"]) == (application["workshopId"], "pending")
 
 
@@ -127,3 +130,12 @@ def test_applications_are_rate_limited(runtime, applicant_client):
     exhaust_rate_limit(runtime, SUBMISSION_RATE_LIMIT, applicant_client.user_id)
 
     assert get_retry_after_seconds(submit_application(applicant_client)) == 86_400
+
+
+@pytest.mark.parametrize(("km_north", "is_plausible"), [(0, True), (12, False)])
+def test_case_flags_a_pin_far_from_its_postcode(
+    reviewer_client, create_workshop, km_north, is_plausible
+):
+    client = create_workshop(status="pending", **build_position(km_north))
+
+    assert get_case(reviewer_client, client.application_id)["isPinPlausible"] is is_plausible

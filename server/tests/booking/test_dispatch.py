@@ -108,7 +108,7 @@ def test_toggling_availability_notifies_only_once(workshop_client, job_id):
 
     set_availability(workshop_client, True)
 
-    assert len(read_json(workshop_client.get("/notifications"))["items"]) == 1
+    assert len(list_notifications(workshop_client)) == 1
 
 
 def test_redispatch_reaches_workshop_that_first_dispatch_missed(

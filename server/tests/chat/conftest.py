@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.chat import build_messages_path
+from tests.support.chat import build_messages_path, create_message
 from tests.support.jobs import create_job
 
 
@@ -22,3 +22,8 @@ def chat_path(job_id, workshop_client):
 @pytest.fixture
 def competitor_path(job_id, competitor_client):
     return build_messages_path(job_id, competitor_client)
+
+
+@pytest.fixture
+def question(workshop_client, chat_path):
+    return create_message(workshop_client, chat_path, "Is it a diesel?")

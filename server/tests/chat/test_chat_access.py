@@ -10,7 +10,7 @@ from tests.support.chat import (
 )
 from tests.support.client import read_json
 from tests.support.disputes import open_dispute
-from tests.support.jobs import accept_offer, create_offer
+from tests.support.jobs import accept_offer, cancel_job, create_offer
 
 
 @pytest.fixture
@@ -85,7 +85,7 @@ def test_losing_workshop_can_read_its_own_chat(competitor_client, competitor_pat
 
 
 def test_chat_of_an_ended_job_is_read_only(driver_client, job_id, chat_path, booking):
-    read_json(driver_client.post(f"/jobs/{job_id}/cancel", json={}))
+    read_json(cancel_job(driver_client, job_id))
 
     assert get_refusal_code(driver_client, chat_path) == "chat_read_only"
 

@@ -18,18 +18,18 @@ SECRET_PATTERN = re.compile(rf"{SECRET_TEXT}|\b987\.?65\b")
 
 @pytest.fixture(params=["competitor_wins", "competitor_loses"])
 def run_competition(request, driver_client, workshop_client, competitor_client, job_id, chat_path):
-    """Return a function that plays the job and collects `observe()` before and after booking."""
+    """Return a function that books the job and collects `read_output()` before and after."""
 
-    def collect_observations(observe):
+    def collect_observations(read_output):
         create_message(workshop_client, chat_path, SECRET_TEXT)
         secret_offer = create_offer(workshop_client, job_id, partsCents=0, labourCents=SECRET_CENTS)
         create_message(driver_client, chat_path, SECRET_TEXT)
         competing_offer = create_offer(competitor_client, job_id)
         create_message(driver_client, build_messages_path(job_id, competitor_client))
-        observations = observe()
+        observations = read_output()
         offer = competing_offer if request.param == "competitor_wins" else secret_offer
         read_json(accept_offer(driver_client, offer))
-        return observations + observe()
+        return observations + read_output()
 
     return collect_observations
 

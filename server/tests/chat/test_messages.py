@@ -7,7 +7,7 @@ from tests.support.chat import create_message, list_messages, send_message
 from tests.support.client import read_json
 from tests.support.concurrency import run_concurrently
 from tests.support.database import record_statements
-from tests.support.jobs import accept_offer, create_offer
+from tests.support.jobs import accept_offer, cancel_job, create_offer
 from tests.support.media import upload_pdf, upload_photo, upload_video
 from tests.support.rate_limits import exhaust_rate_limit, get_retry_after_seconds
 
@@ -69,7 +69,7 @@ def test_retry_succeeds_after_the_chat_has_closed(
     driver_client, workshop_client, job_id, chat_path
 ):
     message = create_message(workshop_client, chat_path, idempotencyKey="key")
-    read_json(driver_client.post(f"/jobs/{job_id}/cancel", json={}))
+    read_json(cancel_job(driver_client, job_id))
 
     assert create_message(workshop_client, chat_path, idempotencyKey="key") == message
 

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.privacy import create_marketplace, request_deletion
+from tests.support.marketplace import create_marketplace
+from tests.support.privacy import request_deletion
 
 
 @pytest.fixture

@@ -4,7 +4,8 @@ from sqlalchemy import select
 from pannio.media.models import Media
 from tests.support.client import read_json
 from tests.support.jobs import create_job_with_status, get_job
-from tests.support.privacy import LATITUDES, MARKERS, find_tables_containing
+from tests.support.marketplace import LATITUDES, MARKERS
+from tests.support.privacy import find_tables_containing
 
 
 @pytest.fixture

@@ -7,10 +7,10 @@ import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
+from dev.processes import LOOPBACK_HOST, find_free_port
 from pannio.providers.mail import Email, MailDeliveryError
 from pannio.providers.smtp import SmtpMailer
 
-LOOPBACK_HOST = "127.0.0.1"
 REFUSED_ADDRESS = "unknown@example.com"
 EMAIL = Email("ipek@example.com", "Giriş bağlantınız", "Zażółć gęślą jaźń")
 
@@ -38,12 +38,10 @@ def unresponsive_socket():
 
 @pytest.fixture
 def smtp_server():
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
-        port = listener.getsockname()[1]
     controller = Controller(
         RecordingHandler(),
         LOOPBACK_HOST,
-        port,
+        find_free_port(),
         ready_timeout=30,
         authenticator=authenticate_client,
         auth_require_tls=False,

@@ -18,13 +18,13 @@ def list_status_codes(responses):
     return sorted(response.status_code for response in responses)
 
 
-def test_twenty_taps_create_one_job(driver_client):
+def test_concurrent_emergency_requests_create_one_job(driver_client):
     job_ids = run_concurrently(*[partial(create_job, driver_client)] * 20)
 
     assert len(set(job_ids)) == 1
 
 
-def test_twenty_taps_notify_workshop_once(driver_client, workshop_client):
+def test_concurrent_emergency_requests_notify_workshop_once(driver_client, workshop_client):
     run_concurrently(*[partial(create_job, driver_client)] * 20)
 
     assert list_notification_kinds(workshop_client) == ["emergency_requested"]

@@ -5,6 +5,8 @@ import pytest
 from tests.support.client import read_json
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import BERLIN, create_job_with_status
+from tests.support.notifications import list_notifications
+from tests.support.privacy import request_deletion
 
 
 @pytest.fixture
@@ -45,7 +47,7 @@ def test_own_review_names_its_job_and_workshop(driver_client, workshop_client, j
 def test_owner_is_notified(driver_client, workshop_client, job_id):
     submit_review(driver_client, job_id, stars=4)
 
-    notification = read_json(workshop_client.get("/notifications"))["items"][0]
+    notification = list_notifications(workshop_client)[0]
     assert notification["body"] == "A driver rated your work 4 out of 5."
 
 
@@ -68,13 +70,16 @@ def test_review_period_is_30_days(driver_client, job_id, clock, hours, expected_
     assert submit_review(driver_client, job_id).status_code == expected_status
 
 
-def test_only_driver_is_offered_review(driver_client, workshop_client, job_id):
+def test_driver_sees_end_of_review_period(driver_client, job_id):
     assert get_job_review(driver_client, job_id)["reviewableUntil"].startswith("2027-02-11")
+
+
+def test_workshop_is_not_offered_review(workshop_client, job_id):
     assert get_job_review(workshop_client, job_id)["reviewableUntil"] is None
 
 
 def test_closed_workshop_cannot_be_reviewed(driver_client, workshop_client, job_id):
-    assert workshop_client.post("/me/deletion-request").is_success
+    request_deletion(workshop_client)
 
     assert submit_review(driver_client, job_id).json()["code"] == "job_not_reviewable"
 

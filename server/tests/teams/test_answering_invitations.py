@@ -5,6 +5,7 @@ import pytest
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import create_job
 from tests.support.notifications import list_notifications
+from tests.support.privacy import request_deletion
 from tests.support.teams import create_invitation, get_membership, get_team
 
 
@@ -72,7 +73,7 @@ def test_expired_invitation_cannot_be_accepted(invitee_client, invitation_id, cl
 def test_invitation_of_a_closed_workshop_cannot_be_accepted(
     workshop_client, invitee_client, invitation_id
 ):
-    workshop_client.post("/me/deletion-request").raise_for_status()
+    request_deletion(workshop_client)
 
     assert accept_invitation(invitee_client, invitation_id).status_code == 404
 

@@ -105,7 +105,7 @@ def test_mechanic_can_be_removed_after_the_job(workshop_client, employee_client,
     assert remove_member(workshop_client, employee_client).status_code == 204
 
 
-def test_removal_against_start_of_a_job_has_one_winner(
+def test_concurrent_removal_and_job_start_do_not_both_succeed(
     workshop_client, employee_client, driver_client
 ):
     job_id = create_booked_job(driver_client, workshop_client)
@@ -134,3 +134,18 @@ def test_employee_cannot_remove_a_colleague(employee_client, create_employee):
     colleague_client = create_employee()
 
     assert remove_member(employee_client, colleague_client).status_code == 404
+
+
+def test_account_without_workshop_has_empty_membership(invitee_client):
+    assert get_membership(invitee_client) == {
+        "workshop": None,
+        "member": None,
+        "invitations": [],
+        "wasRemoved": False,
+    }
+
+
+def test_membership_distinguishes_owner_from_employee(workshop_client, employee_client):
+    clients = [workshop_client, employee_client]
+
+    assert [get_membership(client)["member"]["isOwner"] for client in clients] == [True, False]

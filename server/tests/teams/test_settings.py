@@ -9,21 +9,6 @@ def update_settings(client, **body):
     return client.patch("/me/workshop", json=body)
 
 
-def test_account_without_workshop_has_empty_membership(invitee_client):
-    assert get_membership(invitee_client) == {
-        "workshop": None,
-        "member": None,
-        "invitations": [],
-        "wasRemoved": False,
-    }
-
-
-def test_membership_distinguishes_owner_from_employee(workshop_client, employee_client):
-    clients = [workshop_client, employee_client]
-
-    assert [get_membership(client)["member"]["isOwner"] for client in clients] == [True, False]
-
-
 def test_description_changes_at_once(workshop_client):
     read_json(update_settings(workshop_client, description=" Two vans on the road.\n"))
 

@@ -3,6 +3,7 @@ import pytest
 from pannio.vehicles import documents
 from tests.support.client import read_json
 from tests.support.media import upload_pdf
+from tests.support.notifications import list_notifications
 from tests.support.vehicles import create_document
 
 # 40 days after the clock's start.
@@ -23,11 +24,10 @@ def update_document(client, document, **changes):
 
 
 @pytest.fixture
-def list_reminders_after(driver_client, clock, run_periodic_tasks):
+def list_reminders_after(driver_client, run_worker_after):
     def list_reminders(days):
-        clock.advance_time(days=days)
-        run_periodic_tasks()
-        return read_json(driver_client.get("/notifications"))["items"]
+        run_worker_after(days=days)
+        return list_notifications(driver_client)
 
     return list_reminders
 
@@ -112,6 +112,13 @@ def test_reminder_arrives_30_days_before_expiry(driver_client, list_reminders_af
     [reminder] = list_reminders_after(days=10)
 
     assert reminder["body"] == "Insurance: valid until 21 Feb 2027."
+
+
+def test_reminder_names_its_vehicle(driver_client, list_reminders_after):
+    create_document(driver_client, expiresOn=EXPIRY_DATE)
+
+    [reminder] = list_reminders_after(days=10)
+
     assert reminder["vehicleId"] == driver_client.vehicle_id
 
 
