@@ -1,10 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from tests.support.client import read_json
 from tests.support.clock import START_TIME
+from tests.support.database import record_statements
 from tests.support.jobs import SERVICE_FIELDS, create_job, get_job, request_job
 from tests.support.media import upload_photo
 from tests.support.vehicles import create_vehicle
@@ -31,13 +31,11 @@ def test_request_attaches_its_photos(driver_client):
 
 
 @pytest.mark.usefixtures("workshop_client")
-def test_emergency_takes_six_statements(runtime, driver_client):
-    calls = []
-    event.listen(runtime.database.engine, "before_cursor_execute", lambda *args: calls.append(args))
+def test_emergency_takes_six_statements(database, driver_client):
+    with record_statements(database) as statements:
+        create_job(driver_client)
 
-    create_job(driver_client)
-
-    assert len(calls) == 6
+    assert len(statements) == 6
 
 
 def test_request_is_refused_after_a_logout(driver_client):
