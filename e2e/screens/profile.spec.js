@@ -49,6 +49,11 @@ test('workshop profile with a photo', async ({ createAccount, openApp, captureSc
   await expect(getVisibleText(page, t('profile.removePhoto'))).toBeVisible();
   await captureScreen(page, 'profile-workshop');
 
+  await pressButton(page, new RegExp(name));
+  await expect(getVisibleText(page, t('profile.verifiedNameHint'))).toBeVisible();
+  await captureScreen(page, 'profile-workshop-name');
+  await pressButton(page, t('common.back'));
+
   await page.context().setOffline(true);
   await expect(getVisibleText(page, t('common.offlineMessage'))).toBeVisible();
   await captureScreen(page, 'profile-offline');
