@@ -36,8 +36,8 @@ export default function DisputeCase({ job, dispute, onRefresh }) {
 
   return (
     <Screen
-      title={joinDetails(getJobTitle(job), formatCents(dispute.totalCents))}
-      subtitle={t('disputeCase.opened', { timeAgo: formatTimeAgo(dispute.openedAt) })}
+      title={getJobTitle(job)}
+      subtitle={joinDetails(formatCents(dispute.totalCents), formatTimeAgo(dispute.openedAt))}
       headerRight={<JobStatusBadge status={job.status} />}
       footer={footer}
       scrollRef={scrollRef}
