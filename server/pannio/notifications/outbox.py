@@ -6,13 +6,16 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, update
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pannio.accounts.models import User
 from pannio.core.due_rows import compute_retry_delay
 from pannio.core.runtime import Runtime
 from pannio.notifications.models import Notification
+
+IS_IN_BATCH = Notification.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+UPDATE_BATCH = update(Notification).where(IS_IN_BATCH).execution_options(synchronize_session=False)
 
 
 @dataclass(frozen=True)
@@ -54,10 +57,10 @@ def claim_batch(runtime: Runtime, channel: Channel, due_by: datetime) -> list[De
         deliveries = [Delivery(*row) for row in session.execute(statement)]
         if deliveries:
             attempt_count = channel.attempt_count_column
+            values = {channel.due_column: lease_ends_at, attempt_count: attempt_count + 1}
             session.execute(
-                update(Notification)
-                .where(Notification.id.in_(delivery.notification.id for delivery in deliveries))
-                .values({channel.due_column: lease_ends_at, attempt_count: attempt_count + 1})
+                UPDATE_BATCH.values(values),
+                {"ids": [delivery.notification.id for delivery in deliveries]},
             )
     return deliveries
 
@@ -72,20 +75,19 @@ def record_results(
     # The rows are read again because some may have been deleted during the provider calls.
     statement = (
         select(Notification.id, channel.attempt_count_column)
-        .where(Notification.id.in_(is_finished_by_id))
+        .where(IS_IN_BATCH)
         .order_by(Notification.id)
         .with_for_update()
     )
     now = runtime.providers.clock.get_current_time()
     with runtime.database.create_session.begin() as session:
+        rows = session.execute(statement, {"ids": list(is_finished_by_id)})
         ids_by_due_at: dict[datetime | None, list[UUID]] = defaultdict(list)
-        for notification_id, attempt_count in session.execute(statement):
+        for notification_id, attempt_count in rows:
             is_finished = is_finished_by_id[notification_id]
             due_at = None if is_finished else now + compute_retry_delay(attempt_count)
             ids_by_due_at[due_at].append(notification_id)
         for due_at, notification_ids in ids_by_due_at.items():
             session.execute(
-                update(Notification)
-                .where(Notification.id.in_(notification_ids))
-                .values({channel.due_column: due_at})
+                UPDATE_BATCH.values({channel.due_column: due_at}), {"ids": notification_ids}
             )
