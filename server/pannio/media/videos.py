@@ -1,3 +1,4 @@
+import math
 from pathlib import Path
 from typing import BinaryIO
 
@@ -8,6 +9,7 @@ from PIL import Image
 
 from pannio.media.conversion import (
     MAX_PIXEL_COUNT,
+    THUMBNAIL_EDGE_PX,
     MediaProperties,
     check_pixel_count,
     save_thumbnail,
@@ -43,11 +45,14 @@ def convert_video(source: BinaryIO, output_directory: Path) -> MediaProperties:
             check_video_stream(container)
             with av.open(output_path, "w", options={"movflags": "faststart"}) as output:
                 duration_seconds = copy_packets(container, output)
-        poster = decode_upright_poster(output_path)
+        frame = decode_first_frame(output_path)
+        poster = build_upright_poster(frame)
     except (av.FFmpegError, ValueError) as error:
         raise FileTruncatedError(f"video remuxing raised {type(error).__name__}") from error
     save_thumbnail(poster, output_directory)
-    return MediaProperties(poster.width, poster.height, duration_seconds=duration_seconds)
+    is_sideways = frame.rotation % 180 == 90
+    width, height = (frame.height, frame.width) if is_sideways else (frame.width, frame.height)
+    return MediaProperties(width, height, duration_seconds=duration_seconds)
 
 
 def get_codec_name(stream: Stream) -> str | None:
@@ -102,12 +107,22 @@ def copy_packets(container: InputContainer, output: OutputContainer) -> float:
     return duration_seconds
 
 
-def decode_upright_poster(video_path: Path) -> Image.Image:
+def decode_first_frame(video_path: Path) -> av.VideoFrame:
     with av.open(video_path) as container:
         stream = container.streams.video[0]
         stream.codec_context.options = {"max_pixels": str(MAX_PIXEL_COUNT)}
         frame = next(container.decode(stream), None)
         if frame is None:
             raise FileTruncatedError("video has no decodable frame")
-        poster: Image.Image = frame.to_image()
-        return poster.rotate(frame.rotation, expand=True)
+        return frame
+
+
+def build_upright_poster(frame: av.VideoFrame) -> Image.Image:
+    """Downscale during the conversion to RGB, which avoids several copies at full size."""
+    scale = min(1, THUMBNAIL_EDGE_PX / max(frame.width, frame.height))
+    poster: Image.Image = frame.to_image(
+        width=math.ceil(frame.width * scale),
+        height=math.ceil(frame.height * scale),
+        interpolation="AREA",
+    )
+    return poster.rotate(frame.rotation, expand=True)

@@ -49,6 +49,13 @@ def test_video_keeps_rotation(driver_client):
     assert next(open_stored_video(driver_client, media).decode(video=0)).rotation == -90
 
 
+@pytest.mark.parametrize(("rotation", "expected_size"), [(-90, (48, 64)), (180, (64, 48))])
+def test_size_is_that_of_the_upright_video(driver_client, rotation, expected_size):
+    media = upload_video(driver_client, rotation=rotation)
+
+    assert (media["width"], media["height"]) == expected_size
+
+
 def test_poster_of_rotated_video_is_upright(driver_client):
     media = upload_video(driver_client, rotation=-90)
 
