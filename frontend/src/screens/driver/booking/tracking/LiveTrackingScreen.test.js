@@ -71,6 +71,16 @@ test('animates the marker to a new ping', async () => {
   );
 });
 
+test('keeps the first ping when an earlier, empty response arrives after it', async () => {
+  const { queryClient } = await renderTracking(null);
+  await screen.findByText('Waiting for the position…');
+  await receivePing(queryClient, buildPing());
+
+  await act(() => queryClient.refetchQueries({ queryKey: queryKeys.latestPing('job-1') }));
+
+  expect(screen.getByText('About 8 min')).toBeOnTheScreen();
+});
+
 test('re-renders only the parts that show a new ping', async () => {
   const { queryClient } = await renderTracking(buildPing());
   await screen.findByText('Live');
