@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../test/renderScreen';
 import AppText from './AppText';
 import MapScreen from './MapScreen';
 
@@ -11,10 +11,17 @@ function TrackingScreen() {
   );
 }
 
+function activateHandle() {
+  return fireEvent(
+    screen.getByRole('button', { name: 'Show or hide details' }),
+    'accessibilityAction',
+  );
+}
+
 describe('a collapsed sheet', () => {
   beforeEach(async () => {
     await renderScreen(TrackingScreen);
-    await pressButton('Show or hide details');
+    await activateHandle();
   });
 
   test('hides its content', () => {
@@ -26,7 +33,7 @@ describe('a collapsed sheet', () => {
   });
 
   test('expands on the next tap', async () => {
-    await pressButton('Show or hide details');
+    await activateHandle();
 
     expect(screen.getByText('Content')).toBeOnTheScreen();
   });

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   // The button's touch target reaches into the gaps above and below the row.
   row: { minHeight: 46, marginVertical: -spacing.sm },
   summary: { flex: 1, paddingVertical: spacing.sm },
-  button: { paddingHorizontal: spacing.xs, minWidth: 46 },
+  button: { paddingHorizontal: spacing.xs },
 });
