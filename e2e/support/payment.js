@@ -9,10 +9,14 @@ export function pressAmountButton(page, t, key) {
   return pressButton(page, new RegExp(t(key, { amount: '.+' })));
 }
 
-/** Fills in Payment Hold and submits it. */
-export async function payWithCard(page, t, cardNumber = APPROVED_CARD_NUMBER) {
+export async function fillCardFields(page, t, cardNumber = APPROVED_CARD_NUMBER) {
   await fillField(page, t('payment.cardNumber'), cardNumber);
   await fillField(page, t('payment.expiry'), `08/${new Date().getFullYear() + 2}`);
   await page.getByLabel(t('payment.securityCode')).fill('123');
+}
+
+/** Fills in Payment Hold and submits it. */
+export async function payWithCard(page, t, cardNumber) {
+  await fillCardFields(page, t, cardNumber);
   await pressAmountButton(page, t, 'payment.submit');
 }
