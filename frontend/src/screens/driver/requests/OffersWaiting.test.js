@@ -94,6 +94,26 @@ test.each([
   expect(listOfferedAmounts()).toEqual(expectedAmounts);
 });
 
+describe('with twelve offers', () => {
+  const offers = Array.from({ length: 12 }, (_, index) =>
+    buildOffer({ id: `offer-${index}`, totalCents: (12 - index) * 100 }),
+  );
+
+  test('lists the ten best', async () => {
+    await renderOffersWaiting({ offers });
+
+    expect(listOfferedAmounts().at(-1)).toBe('€10.00');
+  });
+
+  test('lists the rest on request', async () => {
+    await renderOffersWaiting({ offers });
+
+    await pressButton('Show more');
+
+    expect(listOfferedAmounts()).toHaveLength(12);
+  });
+});
+
 test('gives a single offer no badge', async () => {
   await renderOffersWaiting({ offers: [buildOffer()] });
 
