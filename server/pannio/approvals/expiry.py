@@ -1,17 +1,16 @@
 """Keeps the deadline columns in step with the certificates in force."""
 
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session
 
 from pannio.approvals.requirements import list_member_required_kinds
-from pannio.core.local_time import LOCAL_TIME_ZONE, get_local_date, get_start_of_day
+from pannio.core.local_time import get_local_date, get_reminder_time, get_start_of_day
 from pannio.workshops.certificate_models import Certificate
 from pannio.workshops.certificate_queries import list_member_certificates
 from pannio.workshops.models import Workshop, WorkshopMember
 
 REMINDER_LEAD_TIMES = (timedelta(days=30), timedelta(days=7))
-REMINDER_LOCAL_TIME = time(9)
 
 
 def get_approval_subject(member: WorkshopMember) -> Workshop | WorkshopMember:
@@ -36,8 +35,7 @@ def compute_next_reminder_time(certificate: Certificate, now: datetime) -> datet
     if certificate.expires_on is None:
         return None
     reminder_times = (
-        datetime.combine(certificate.expires_on - lead_time, REMINDER_LOCAL_TIME, LOCAL_TIME_ZONE)
-        for lead_time in REMINDER_LEAD_TIMES
+        get_reminder_time(certificate.expires_on - lead_time) for lead_time in REMINDER_LEAD_TIMES
     )
     return min((moment for moment in reminder_times if moment > now), default=None)
 

@@ -2,13 +2,12 @@
 
 from datetime import datetime, timedelta
 
-from pannio.core.local_time import get_local_date, get_start_of_day
+from pannio.core.local_time import get_local_date, get_reminder_time
 from pannio.jobs.models import STARTED_STATUSES, Job, JobStatus, JobType
 
 REQUEST_TTL = timedelta(minutes=60)
 STALLED_JOB_TIMEOUT = timedelta(days=7)
 CONFIRMATION_TIMEOUT = timedelta(hours=72)
-REMINDER_LOCAL_HOUR = 9
 
 
 def reset_deadlines(job: Job, now: datetime) -> None:
@@ -30,7 +29,7 @@ def compute_reminder_time(job: Job, now: datetime) -> datetime | None:
     if job.type is JobType.EMERGENCY or job.appointment_at is None:
         return job.appointment_at
     previous_day = get_local_date(job.appointment_at) - timedelta(days=1)
-    remind_at = get_start_of_day(previous_day).replace(hour=REMINDER_LOCAL_HOUR)
+    remind_at = get_reminder_time(previous_day)
     return remind_at if remind_at > now else None
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from pannio.core.errors import ConflictError, NotFoundError
-from pannio.core.local_time import get_start_of_day
+from pannio.core.local_time import get_reminder_time
 from pannio.media.models import MediaKind
 from pannio.media.queries import get_owned_media
 from pannio.media.signing import MediaSigner
@@ -17,7 +17,6 @@ from pannio.vehicles.schemas import VehicleDocumentRequest, VehicleDocumentRespo
 
 MAX_DOCUMENTS_PER_VEHICLE = 50
 REMINDER_LEAD_TIME = timedelta(days=30)
-REMINDER_LOCAL_HOUR = 9
 
 
 def list_documents(session: Session, vehicle: Vehicle) -> list[VehicleDocument]:
@@ -78,7 +77,7 @@ def update_document(
 def compute_reminder_time(expires_on: date | None) -> datetime | None:
     if expires_on is None:
         return None
-    return get_start_of_day(expires_on - REMINDER_LEAD_TIME).replace(hour=REMINDER_LOCAL_HOUR)
+    return get_reminder_time(expires_on - REMINDER_LEAD_TIME)
 
 
 def build_document_response(
