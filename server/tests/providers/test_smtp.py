@@ -1,9 +1,12 @@
 """Each test talks to a server that it starts on the loopback interface."""
 
 import socket
+import ssl
+from contextlib import contextmanager
 from email import message_from_bytes, policy
 
 import pytest
+import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
@@ -36,8 +39,8 @@ def unresponsive_socket():
         yield listener
 
 
-@pytest.fixture
-def smtp_server():
+@contextmanager
+def run_smtp_server(**options):
     controller = Controller(
         RecordingHandler(),
         LOOPBACK_HOST,
@@ -45,10 +48,31 @@ def smtp_server():
         ready_timeout=30,
         authenticator=authenticate_client,
         auth_require_tls=False,
+        **options,
     )
     controller.start()
     yield controller
     controller.stop()
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
+@pytest.fixture
+def certificate_authority():
+    return trustme.CA()
+
+
+@pytest.fixture
+def tls_server(certificate_authority, security):
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    certificate_authority.issue_cert(LOOPBACK_HOST).configure_cert(context)
+    option_name = {"starttls": "tls_context", "tls": "ssl_context"}[security]
+    with run_smtp_server(**{option_name: context}) as server:
+        yield server
 
 
 def send_email(port, email=EMAIL, security="none", **options):
@@ -97,6 +121,24 @@ def test_incorrect_credentials_raise_delivery_error(smtp_server):
 def test_server_without_tls_raises_delivery_error(smtp_server, security):
     with pytest.raises(MailDeliveryError):
         send_email(smtp_server.port, security=security)
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_trusted_certificate_delivers_message(
+    tls_server, certificate_authority, security, monkeypatch
+):
+    with certificate_authority.cert_pem.tempfile() as certificate_path:
+        monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
+
+        send_email(tls_server.port, security=security)
+
+    assert len(tls_server.handler.messages) == 1
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_untrusted_certificate_raises_delivery_error(tls_server, security):
+    with pytest.raises(MailDeliveryError, match="SSLCertVerificationError"):
+        send_email(tls_server.port, security=security)
 
 
 def test_refusal_does_not_quote_recipient(smtp_server):
