@@ -77,6 +77,7 @@ test('case from the first verdict to the rejection', async ({
   reviewer,
   createApplicant,
   openApp,
+  captureScreen,
   captureText,
   t,
 }) => {
@@ -89,10 +90,12 @@ test('case from the first verdict to the rejection', async ({
     hasNamedDocuments: true,
   });
   const page = await openApp(reviewer, startFromPush({ applicationId }));
-  await captureText(page, t('reviewer.uncheckedCount', { count: 4 }), 'review-case');
+  await expect(getVisibleText(page, t('reviewer.uncheckedCount', { count: 4 }))).toBeVisible();
+  await captureScreen(page, 'review-case');
 
   await pressButton(page, t('reviewer.verify'));
-  await captureText(page, t('reviewer.uncheckedCount', { count: 3 }), 'review-case-next-document');
+  await expect(getVisibleText(page, t('reviewer.uncheckedCount', { count: 3 }))).toBeVisible();
+  await captureScreen(page, 'review-case-next-document');
 
   await pressButton(page, t('verdicts.rejected'));
   await pressButton(page, t('reviewer.markProblem'));

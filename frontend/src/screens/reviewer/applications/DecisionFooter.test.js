@@ -23,13 +23,14 @@ test('disables "Approve" while a document is unchecked', async () => {
 });
 
 test.each([
-  [568, 'pending', ['Approve', 'APPLICANT']],
-  [568, 'verified', ['APPLICANT', 'Approve']],
-  [844, 'pending', ['APPLICANT', 'Approve']],
+  [568, 1, 'pending', ['Approve', 'APPLICANT']],
+  [568, 1, 'verified', ['APPLICANT', 'Approve']],
+  [844, 1, 'pending', ['APPLICANT', 'Approve']],
+  [844, 1.5, 'pending', ['Approve', 'APPLICANT']],
 ])(
-  'at a height of %i with a %s document, the order is %j',
-  async (height, verdict, expectedOrder) => {
-    Dimensions.set({ window: { ...DEFAULT_WINDOW, height, fontScale: 1 } });
+  'at height %i and font scale %d with a %s document, the order is %j',
+  async (height, fontScale, verdict, expectedOrder) => {
+    Dimensions.set({ window: { ...DEFAULT_WINDOW, height, fontScale } });
 
     await renderApplicationCase({ certificates: [buildCertificate({ verdict })] });
 
