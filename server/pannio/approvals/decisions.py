@@ -11,7 +11,7 @@ from pannio.approvals.decision_log import record_decision
 from pannio.approvals.errors import CertificatesNotVerifiedError
 from pannio.approvals.expiry import compute_next_reminder_time, refresh_approval_expiry
 from pannio.approvals.models import Application, ApplicationKind, ApplicationStatus, DecisionAction
-from pannio.approvals.notifications import notify_member, notify_owner
+from pannio.approvals.notifications import mark_reviewer_entries_read, notify_member, notify_owner
 from pannio.approvals.queries import get_application, lock_pending_application
 from pannio.approvals.request_schemas import RejectionRequest
 from pannio.approvals.requirements import is_approvable
@@ -34,6 +34,7 @@ def approve_application(
     # A renewal that comes after the expiry has the same outcome whether or not the worker ran.
     suspend_workshop_if_expired(session, member.workshop, now)
     apply_approval(session, application, now)
+    mark_reviewer_entries_read(session, application_id, now)
     action = DecisionAction.APPLICATION_APPROVED
     record_decision(session, action, member, reviewer_id, now, application=application)
     notify_member(session, member, f"{application.kind}_application_approved", now)
@@ -54,6 +55,7 @@ def reject_application(
     application = lock_pending_application(session, application_id)
     member = application.member
     apply_rejection(application, rejection, now)
+    mark_reviewer_entries_read(session, application_id, now)
     record_decision(
         session,
         DecisionAction.APPLICATION_REJECTED,

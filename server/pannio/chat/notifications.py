@@ -41,5 +41,5 @@ def notify_of_message(session: Session, chat: Chat, user_ids: set[UUID], now: da
 
 def mark_chat_notification_read(session: Session, chat: Chat, now: datetime) -> None:
     mark_inbox_entries_read(
-        session, chat.viewer_id, now, job_id=chat.job.id, workshop_id=chat.workshop.id
+        session, [chat.viewer_id], now, job_id=chat.job.id, workshop_id=chat.workshop.id
     )

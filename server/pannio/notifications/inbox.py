@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -22,13 +23,14 @@ def count_unread_notifications(session: Session, user_id: UUID) -> int:
 
 
 def mark_inbox_entries_read(
-    session: Session, user_id: UUID, now: datetime, **column_values: UUID | str
+    session: Session, user_ids: Collection[UUID], now: datetime, **column_values: UUID | str
 ) -> None:
-    """Mark the unread entries of `user_id` that match all of `column_values`."""
+    """Mark the unread entries of `user_ids` that match all of `column_values`."""
     # Delivery also locks several rows at once. Locking in id order on both sides avoids deadlocks.
     unread_ids = (
         select(Notification.id)
-        .filter_by(user_id=user_id, read_at=None, **column_values)
+        .where(Notification.user_id.in_(user_ids))
+        .filter_by(read_at=None, **column_values)
         .order_by(Notification.id)
         .with_for_update()
     )

@@ -40,7 +40,7 @@ def mark_notifications_read(
     body: MarkReadRequest, user: CurrentUser, session: DatabaseSession, now: CurrentTime
 ) -> None:
     column_values = body.model_dump(by_alias=False, exclude_none=True)
-    mark_inbox_entries_read(session, user.id, now, **column_values)
+    mark_inbox_entries_read(session, [user.id], now, **column_values)
     session.commit()
 
 

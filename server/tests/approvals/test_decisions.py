@@ -19,7 +19,7 @@ from tests.support.applications import (
 )
 from tests.support.client import read_json
 from tests.support.jobs import create_job, get_job
-from tests.support.notifications import list_notifications, register_device
+from tests.support.notifications import get_unread_count, list_notifications, register_device
 
 
 @pytest.fixture
@@ -30,6 +30,19 @@ def application_id(pending_client):
 @pytest.fixture
 def certificate_path(reviewer_client, application_id):
     return f"/certificates/{list_certificate_ids(reviewer_client, application_id)[0]}"
+
+
+@pytest.mark.parametrize("decide_application", [approve_application, reject_application])
+def test_decision_leaves_other_reviewers_only_the_undecided_entries_unread(
+    create_reviewer, create_workshop, reviewer_client, decide_application
+):
+    other_reviewer = create_reviewer()
+    application = create_application(create_workshop(has_workshop=False))
+    create_application(create_workshop(has_workshop=False))
+
+    decide_application(reviewer_client, application["id"])
+
+    assert get_unread_count(other_reviewer) == 1
 
 
 def test_approval_is_refused_while_a_certificate_is_unchecked(reviewer_client, application_id):
