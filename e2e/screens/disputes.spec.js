@@ -35,8 +35,12 @@ test("driver's dispute", async ({ createAccount, openApp, captureScreen, t }) =>
 
 test("workshop's statement", async ({ createAccount, openApp, captureScreen, t }) => {
   const workshop = await createAccount('workshop');
-  const { jobId } = await createDispute(await createAccount('driver'), workshop);
-  const page = await openApp(workshop, startFromPush({ jobId }));
+  await createDispute(await createAccount('driver'), workshop);
+  const page = await openApp(workshop);
+  await expect(getVisibleText(page, t('payouts.needsStatement'))).toBeVisible();
+  await captureScreen(page, 'dispute-workshop-home');
+
+  await getVisibleText(page, t('payouts.needsStatement')).click();
   await expect(getVisibleText(page, DRIVER_STATEMENT)).toBeVisible();
   await captureScreen(page, 'dispute-workshop-open');
 

@@ -3,6 +3,7 @@ import PushPermissionNotice from '../../../components/PushPermissionNotice';
 import SectionedQueryList from '../../../components/SectionedQueryList';
 import { Column, Screen } from '../../../components/ui';
 import { useJobs } from '../../../hooks/jobHooks';
+import { useMembership } from '../../../hooks/membershipHooks';
 import { useServerTimeMs } from '../../../hooks/useServerTimeMs';
 import { useAppointments, useOpenRequests } from '../../../hooks/workshopJobHooks';
 import { useTranslation } from '../../../i18n';
@@ -18,6 +19,7 @@ import NoAppointmentsCard from './NoAppointmentsCard';
 import NoRequestsCard from './NoRequestsCard';
 import RequestCard from './RequestCard';
 import RunningJobCard from './RunningJobCard';
+import UnansweredDisputes from './UnansweredDisputes';
 import { useRequestAnnouncements } from './useRequestAnnouncements';
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -32,6 +34,7 @@ function sortColleagueJobsLast(jobs, user) {
 export default function WorkshopHomeScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const isOwner = useMembership().data?.member?.isOwner;
   const runningJobsQuery = useJobs('running');
   const requestsQuery = useOpenRequests();
   const appointmentsQuery = useAppointments();
@@ -83,6 +86,7 @@ export default function WorkshopHomeScreen() {
           <Column style={styles.notices}>
             <ApprovalNotice />
             <PushPermissionNotice />
+            {isOwner && <UnansweredDisputes />}
           </Column>
         }
       />

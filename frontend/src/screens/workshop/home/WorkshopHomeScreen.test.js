@@ -29,6 +29,20 @@ async function renderHome({
   return result;
 }
 
+test('leads the owner to a dispute that waits for a statement', async () => {
+  const payout = { state: 'disputed', category: 'brakes', amountCents: 24000, refundedCents: 0 };
+  const payouts = [
+    { ...payout, jobId: 'job-1', needsStatement: false },
+    { ...payout, jobId: 'job-2', needsStatement: true },
+  ];
+  mockApi.onGet('/payouts').reply(200, buildPage(payouts));
+  const { onNavigate } = await renderHome();
+
+  await pressButton(/Disputed/);
+
+  expect(onNavigate).toHaveBeenCalledWith('Job', { jobId: 'job-2' });
+});
+
 test('switches availability off', async () => {
   mockApi.onPut(AVAILABILITY_URL).reply(200, {});
   await renderHome();
