@@ -117,6 +117,12 @@ test('warns of a pin that is far from the postcode', async () => {
   expect(await screen.findByText(/The pin is far from the postcode/)).toBeOnTheScreen();
 });
 
+test('says when the applicant did not move the pin', async () => {
+  await renderApplicationCase({ pinDistanceKm: 0 });
+
+  expect(await screen.findByText("Left at the postcode's centre")).toBeOnTheScreen();
+});
+
 test('names the reviewer of a decided case', async () => {
   await renderApplicationCase(DECIDED_CASE);
 

@@ -6,6 +6,19 @@ import { formatKilometres } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
 import { formatAddress, formatServices } from '../../../utils/workshopLabels';
 
+const MIN_PIN_MOVEMENT_KM = 0.01;
+
+function describePin({ pinDistanceKm, isPinPlausible }, t) {
+  // The form starts at the postcode's centre, so a pin there confirms nothing.
+  if (pinDistanceKm < MIN_PIN_MOVEMENT_KM) {
+    return { icon: 'warning', color: colors.warning, text: t('reviewer.pinUnmoved') };
+  }
+  const text = t('reviewer.pinDistance', { distance: formatKilometres(pinDistanceKm) });
+  return isPinPlausible
+    ? { icon: 'shield-checkmark', color: colors.successFill, text }
+    : { icon: 'warning', color: colors.error, text };
+}
+
 export default function ApplicationDetails({ application }) {
   const { t } = useTranslation();
 
@@ -16,18 +29,15 @@ export default function ApplicationDetails({ application }) {
       </ListCard>
     );
   }
+  const pin = describePin(application, t);
   return (
     <ListCard>
       <KeyValueRow label={t('reviewer.fields.address')} value={formatAddress(application)} />
       <KeyValueRow label={t('reviewer.fields.pin')}>
         <Row gap="xs" style={styles.shrink}>
-          {application.isPinPlausible ? (
-            <Icon name="shield-checkmark" size={16} color={colors.successFill} />
-          ) : (
-            <Icon name="warning" size={16} color={colors.error} />
-          )}
+          <Icon name={pin.icon} size={16} color={pin.color} />
           <AppText variant="bodyStrong" style={styles.shrink}>
-            {t('reviewer.pinDistance', { distance: formatKilometres(application.pinDistanceKm) })}
+            {pin.text}
           </AppText>
         </Row>
       </KeyValueRow>
