@@ -8,6 +8,8 @@ import Icon from './Icon';
 import Row from './Row';
 
 const TOAST_DURATION_MS = 3_500;
+// Clears a screen's header, whose title says where an action has led.
+const TOP_OFFSET = 80;
 
 /** Shows what `showToast` was last called with. Touches pass through it. */
 export default function ToastHost() {
@@ -23,7 +25,7 @@ export default function ToastHost() {
   if (!toast) return null;
   const icon = toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle';
   return (
-    <Row testID="toast" gap="sm" style={[styles.toast, { top: insets.top + spacing.sm }]}>
+    <Row testID="toast" gap="sm" style={[styles.toast, { top: insets.top + TOP_OFFSET }]}>
       <Icon name={icon} color={colors.textInverse} />
       <AppText variant="bodyStrong" color={colors.textInverse} style={styles.message}>
         {toast.message}
@@ -37,7 +39,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radius.button,
     backgroundColor: colors.text,
     pointerEvents: 'none',
