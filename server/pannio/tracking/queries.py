@@ -69,12 +69,16 @@ STORED_PING = (
     .returning(LocationPing.total_distance_km)
     .cte()
 )
+# PostgreSQL commits transactions with a NOTIFY one at a time, so a disk flush for each ping would
+# delay every dispatch. If a crash loses a ping, the next one replaces it.
+SKIP_COMMIT_FLUSH = func.set_config("synchronous_commit", "off", True)
 UPSERT_PING = select(
     DRIVE.c.driver_id,
     DRIVE.c.user_id,
     DRIVE.c.eta_min,
     DRIVE.c.distance_km,
     select(STORED_PING).scalar_subquery(),
+    SKIP_COMMIT_FLUSH,
 )
 
 
@@ -112,4 +116,7 @@ def upsert_ping(
         "now": now,
     }
     row = session.connection().execute(UPSERT_PING, parameters).first()
-    return None if row is None else Drive(*row)
+    if row is None:
+        return None
+    *drive_values, _synchronous_commit = row
+    return Drive(*drive_values)

@@ -42,6 +42,17 @@ def count_stored_pings(engine):
         return connection.scalar(select(func.count()).select_from(LocationPing))
 
 
+def test_commits_after_a_ping_wait_for_the_flush(workshop_client, job_id, send_ping, engine):
+    # The test database has it off. The pool hands this connection out next.
+    with engine.begin() as connection:
+        connection.execute(select(func.set_config("synchronous_commit", "on", False)))
+
+    send_ping(workshop_client, job_id)
+
+    with engine.connect() as connection:
+        assert connection.scalar(select(func.current_setting("synchronous_commit"))) == "on"
+
+
 def test_latest_ping_is_null_before_the_first_ping(driver_client, job_id):
     assert get_latest_ping(driver_client, job_id) is None
 
