@@ -42,7 +42,8 @@ def count_stored_pings(engine):
         return connection.scalar(select(func.count()).select_from(LocationPing))
 
 
-def test_commits_after_a_ping_wait_for_the_flush(workshop_client, job_id, send_ping, engine):
+def test_commits_after_a_ping_wait_for_the_flush(workshop_client, job_id, send_ping, runtime):
+    engine = runtime.database.engine
     # The test database has it off. The pool hands this connection out next.
     with engine.begin() as connection:
         connection.execute(select(func.set_config("synchronous_commit", "on", False)))
