@@ -69,7 +69,7 @@ def create_unconfigured_app() -> FastAPI:
     """Return the routes without a runtime, which is enough to describe the API."""
     app = FastAPI(
         title="Pannio API",
-        version="1.0.0",
+        version="1.1.0",
         docs_url=None,
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
