@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { BottomSheet, Icon, ListCard } from '../../../components/ui';
+import { BottomSheet, Icon, ListCard, Touchable } from '../../../components/ui';
 import WorkshopIdentity from '../../../components/WorkshopIdentity';
 import { useTranslation } from '../../../i18n';
 import { colors, spacing } from '../../../theme/tokens';
@@ -23,14 +23,13 @@ export default function ClusterSheet({ workshops, onClose }) {
     >
       <ListCard>
         {nearestFirst.map((workshop) => (
-          <WorkshopIdentity
-            key={workshop.id}
-            workshop={workshop}
-            distanceKm={workshop.distanceKm}
-            right={<Icon name="chevron-forward" size={18} color={colors.textMuted} />}
-            style={styles.row}
-            onPress={() => openProfile(workshop)}
-          />
+          <Touchable key={workshop.id} style={styles.row} onPress={() => openProfile(workshop)}>
+            <WorkshopIdentity
+              workshop={workshop}
+              distanceKm={workshop.distanceKm}
+              right={<Icon name="chevron-forward" size={18} color={colors.textMuted} />}
+            />
+          </Touchable>
         ))}
       </ListCard>
     </BottomSheet>
