@@ -4,6 +4,7 @@ import ChatButton from '../../../components/chat/ChatButton';
 import { AppText, Badge, Button, Card, Column, Row } from '../../../components/ui';
 import WorkshopIdentity from '../../../components/WorkshopIdentity';
 import { useTranslation } from '../../../i18n';
+import { spacing } from '../../../theme/tokens';
 import { formatCents } from '../../../utils/numberFormat';
 import { formatRemainingTime } from '../../../utils/remainingTime';
 import OfferTerms from './OfferTerms';
@@ -38,7 +39,7 @@ export default function OfferCard({ offer, badges, nowMs, canAccept }) {
       />
       <Column gap="sm">
         <OfferTerms offer={offer} />
-        <Row wrap gap="xs">
+        <Row wrap gap="xs" justify="space-between" style={styles.remarks}>
           {note !== '' && (
             <AppText variant="caption" style={styles.shrink}>
               {note}
@@ -64,4 +65,4 @@ export default function OfferCard({ offer, badges, nowMs, canAccept }) {
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, remarks: { columnGap: spacing.md } });
