@@ -19,7 +19,7 @@ export default function EmptyState({ icon, tone, title, message, children }) {
           </AppText>
         )}
       </Column>
-      {children}
+      {Boolean(children) && <Column style={styles.actions}>{children}</Column>}
     </Column>
   );
 }
@@ -31,4 +31,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  actions: { minWidth: 180, maxWidth: '100%' },
 });
