@@ -1,9 +1,10 @@
 import { fillField, getVisibleText, pressButton, stallRequests } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { buildFutureTime, sendOffer } from '../support/jobs';
+import { buildFutureTime, createEmergency, sendOffer } from '../support/jobs';
 import { LARGE_OFFER, LONG_WORKSHOP_NAME } from '../support/longValues';
 import { chooseFile, PHOTO_PATH } from '../support/media';
 import { createNearbyWorkshops } from '../support/nearbyWorkshops';
+import { startFromPush } from '../support/push';
 import { getNewestJob } from '../support/requests';
 
 const MINUTE_MS = 60_000;
@@ -93,4 +94,14 @@ test('service request', async ({ createAccount, openApp, captureScreen, origin, 
   await sendOffer(workshops[2], job, { ...LARGE_OFFER, slotStart: buildFutureTime(4) });
   await expect(getVisibleText(page, t('offers.count', { count: 2 }))).toBeVisible();
   await captureScreen(page, 'requests-service-offers');
+});
+
+test('more offers than one page', async ({ createAccount, openApp, captureScreen, t }) => {
+  const driver = await createAccount('driver');
+  const workshops = await Promise.all(Array.from({ length: 11 }, () => createAccount('workshop')));
+  const job = await createEmergency(driver);
+  for (const workshop of workshops) await sendOffer(workshop, job);
+  const page = await openApp(driver, startFromPush({ jobId: job.id }));
+  await page.getByRole('button', { name: t('common.showMore') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'requests-offers-more');
 });

@@ -180,3 +180,12 @@ test('workshop case through a suspension', async ({
   await captureText(page, t('reviewer.actionLabels.reinstate'), 'review-workshop-suspended');
   await captureText(page, t('reviewer.decisions.workshop_suspended'), 'review-workshop-log');
 });
+
+test('case with an unmoved pin', async ({ createAccount, openApp, captureScreen, t }) => {
+  const reviewer = await createAccount('reviewer');
+  const { lat, lng } = await reviewer.api.get('/postcodes/12045');
+  const { applicationId } = await createAccount('workshop', buildApplicantOptions({ lat, lng }));
+  const page = await openApp(reviewer, startFromPush({ applicationId }));
+  await expect(getVisibleText(page, t('reviewer.pinUnmoved'))).toBeVisible();
+  await captureScreen(page, 'review-case-pin-unmoved');
+});
